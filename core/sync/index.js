@@ -1,0 +1,5 @@
+export * as actions from './actions.js';
+export {Refusal} from './actions.js';
+export * from './changes.js';
+export * from './clock.js';
+export * from './Replica.js';
