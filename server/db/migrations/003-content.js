@@ -1,0 +1,22 @@
+import {required} from '../columns.js';
+
+export const up = async db => {
+  await db.schema
+    .createTable('content')
+    .addColumn('kind', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('data', 'text', required)
+    .addColumn('status', 'text', required)
+    .addColumn('version', 'integer', required)
+    // Null once an editor has saved the record, which takes it out of starter upgrades.
+    .addColumn('starterHash', 'text')
+    .addColumn('updatedAt', 'text', required)
+    .addPrimaryKeyConstraint('contentKey', ['kind', 'id'])
+    .execute();
+
+  await db.schema
+    .createTable('contentRevisions')
+    .addColumn('kind', 'text', column => column.primaryKey())
+    .addColumn('revision', 'integer', required)
+    .execute();
+};

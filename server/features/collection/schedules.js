@@ -1,0 +1,48 @@
+import {newSchedule} from '#core';
+import {isLater} from '#core/sync';
+
+/** The schedule columns of a card with no standing review. */
+export const unreviewed = (createdAt, clockShift) => ({
+  ...newSchedule(createdAt),
+  scheduleId: null,
+  scheduleOrder: 0,
+  clockShift,
+});
+
+/** Gives the card a review's schedule, if that is the last write. Says whether it was. */
+export const offerSchedule = (card, review, schedule) => {
+  const wins = isLater(review, {
+    order: card.scheduleOrder,
+    id: card.scheduleId ?? '',
+  });
+  if (wins) {
+    Object.assign(card, schedule ?? JSON.parse(review.schedule), {
+      scheduleId: review.id,
+      scheduleOrder: review.order,
+      clockShift: review.clockShift,
+    });
+  }
+  return wins;
+};
+
+/** Works the cards' schedules out again from the log, after an undo or a merge. */
+export const rebuildSchedules = async (batch, cards) => {
+  if (cards.length === 0) {
+    return;
+  }
+  await batch.flush();
+  const byId = new Map(cards.map(card => [card.id, card]));
+  for (const card of cards) {
+    Object.assign(card, unreviewed(card.createdAt, card.clockShift));
+    batch.touch('cards', card);
+  }
+  for (const review of await batch.rows.where(
+    'reviews',
+    'cardId',
+    byId.keys(),
+  )) {
+    if (review.schedule && !review.undone) {
+      offerSchedule(byId.get(review.cardId), review);
+    }
+  }
+};
