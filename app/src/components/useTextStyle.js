@@ -1,0 +1,38 @@
+import {hasRtlLetters, textDirection} from '@exam-prep/core';
+import {Platform} from 'react-native';
+import {arabicFonts, type} from '../config/theme';
+import {useDirection, useTextScale} from '../store/settings';
+
+const directionOf = (text, layout, isContent) => {
+  // An interface sentence may open with a Latin name, such as CELPIP, and still be Persian.
+  if (!isContent && layout === 'rtl' && hasRtlLetters(text)) {
+    return 'rtl';
+  }
+  return textDirection(text) ?? layout;
+};
+
+/** (text, variant, isContent) → {direction, style}: its size, typeface and own direction. */
+export const useTextStyle = (text, variant, isContent) => {
+  const scale = useTextScale();
+  const layout = useDirection();
+  const {size, weight} = type[variant];
+  const direction = directionOf(text, layout, isContent);
+  const arabic = layout === 'rtl' || hasRtlLetters(text);
+  const fontSize = Math.round(size * scale);
+  return {
+    direction,
+    style: {
+      fontSize,
+      lineHeight: Math.round(fontSize * (arabic ? 1.55 : 1.3)),
+      writingDirection: direction,
+      // Phones mirror "left" in a right-to-left layout; browsers do not.
+      textAlign: Platform.OS === 'web' && layout === 'rtl' ? 'right' : 'left',
+      ...(arabic
+        ? {
+            fontFamily:
+              weight === '400' ? arabicFonts.regular : arabicFonts.strong,
+          }
+        : {fontWeight: weight}),
+    },
+  };
+};

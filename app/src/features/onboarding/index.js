@@ -1,0 +1,2 @@
+export {default as OnboardingScreen} from './OnboardingScreen';
+export {default as Preferences} from './Preferences';

@@ -1,0 +1,99 @@
+import {planRound, soonest, toIso} from '@exam-prep/core';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button, Panel, Screen, Text, useNow} from '../../components';
+import {formatDue} from '../../services/format';
+import {useCollection} from '../../store/useCollection';
+import RatingTotals from './RatingTotals';
+
+const outlookOf = (collection, deckId) => {
+  const due = collection.dueCount(deckId).total;
+  return {
+    due,
+    canGoOn: planRound(collection, deckId, toIso(Date.now())).length > 0,
+    next: soonest(
+      due > 0
+        ? collection.dueCards(deckId, 'learning')
+        : collection.cards(deckId),
+    ),
+  };
+};
+
+/** The end of a round, or what Review says when no card is ready. */
+const Summary = ({
+  title,
+  deckId,
+  review: {ratings, undo, startRound},
+  ready,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow(15_000);
+  const {due, canGoOn, next} = useCollection(
+    collection => outlookOf(collection, deckId),
+    [deckId, now],
+  );
+  const seconds = Math.ceil(
+    ratings.reduce((sum, entry) => sum + entry.spentMs, 0) / 1000,
+  );
+  const spent =
+    seconds < 90
+      ? t('time.seconds', {count: seconds})
+      : t('time.minutes', {count: Math.round(seconds / 60)});
+  const press = onPress => ({onPress, disabled: !ready, undimmed: true});
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          kind={canGoOn ? 'plain' : 'main'}
+          label={t('common.done')}
+          {...press(navigation.goBack)}
+        />
+      }>
+      <Panel main>
+        <Text center variant="title">
+          {t(
+            due === 0
+              ? 'review.allDone'
+              : ratings.length > 0
+                ? 'review.roundDone'
+                : canGoOn
+                  ? 'review.ready'
+                  : 'review.waiting',
+          )}
+        </Text>
+        {ratings.length > 0 && (
+          <>
+            <Text center tone="muted">
+              {t('review.spent', {n: ratings.length, spent})}
+            </Text>
+            <RatingTotals ratings={ratings} />
+          </>
+        )}
+        {due > 0 && <Text center>{t('review.stillDue', {n: due})}</Text>}
+        {!canGoOn && next && (
+          <Text center>{t('due.next', {when: formatDue(next.dueAt)})}</Text>
+        )}
+        {due > 0 && (
+          <Button
+            kind={canGoOn ? 'main' : 'second'}
+            label={t(canGoOn ? 'review.nextRound' : 'review.now')}
+            {...press(() => startRound(!canGoOn))}
+          />
+        )}
+        {undo && (
+          <Button
+            kind="quiet"
+            icon="corner-up-left"
+            label={t('review.undo')}
+            {...press(undo)}
+          />
+        )}
+      </Panel>
+    </Screen>
+  );
+};
+
+export default Summary;

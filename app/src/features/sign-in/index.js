@@ -1,0 +1,2 @@
+export {default as CredentialsScreen} from './CredentialsScreen';
+export {default as SignInScreen} from './SignInScreen';

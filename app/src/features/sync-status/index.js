@@ -1,0 +1,2 @@
+export {default as SyncNotice} from './SyncNotice';
+export {default as SyncPanel} from './SyncPanel';

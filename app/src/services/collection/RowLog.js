@@ -1,0 +1,62 @@
+const SEGMENT_CHARACTERS = 200_000;
+
+/** JSON rows in numbered segments. Rows are only added, and a later one stands for an earlier. */
+export class RowLog {
+  constructor(storage, name) {
+    this.storage = storage;
+    this.prefix = `${name}/`;
+  }
+
+  /** (visit(row)) → how many rows there were. */
+  async read(visit) {
+    let count = 0;
+    for (const segment of await this.storage.getMany(
+      await this.storage.keys(this.prefix),
+    )) {
+      const rows = JSON.parse(segment);
+      rows.forEach(visit);
+      count += rows.length;
+    }
+    return count;
+  }
+
+  async append(rows) {
+    if (rows.length > 0) {
+      const lastKey = (await this.storage.keys(this.prefix)).at(-1);
+      const opening = lastKey
+        ? (await this.storage.get(lastKey)).slice(1, -1)
+        : '';
+      await this.write(this.numberOf(lastKey), opening, rows);
+    }
+  }
+
+  /** Replaces every row. Stopped at any point, the log still reads the same. */
+  async rewrite(rows) {
+    const oldKeys = await this.storage.keys(this.prefix);
+    await this.write(this.numberOf(oldKeys.at(-1)) + 1, '', rows);
+    await this.storage.remove(oldKeys);
+  }
+
+  numberOf(key) {
+    return key ? Number(key.slice(this.prefix.length)) : 0;
+  }
+
+  async write(firstNumber, opening, rows) {
+    let number = firstNumber;
+    let text = opening;
+    const save = () =>
+      this.storage.set(
+        this.prefix + String(number).padStart(8, '0'),
+        `[${text}]`,
+      );
+    for (const row of rows) {
+      if (text.length > SEGMENT_CHARACTERS) {
+        await save();
+        number += 1;
+        text = '';
+      }
+      text += (text && ',') + JSON.stringify(row);
+    }
+    await save();
+  }
+}

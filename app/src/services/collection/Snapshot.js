@@ -1,0 +1,74 @@
+import {Refusal} from '@exam-prep/core/sync';
+import {RowLog} from './RowLog.js';
+import {cardFromRow, cardToRow, reviewFromRow, reviewToRow} from './rows.js';
+
+const FORMAT = 1;
+
+// `settled` names journal entries that this snapshot already holds.
+const EMPTY = {format: FORMAT, cursor: null, skew: 0, settled: [], refused: []};
+
+/** What the server last said, as stored on the device. Writing `state` commits a pull. */
+export class Snapshot {
+  constructor(storage) {
+    this.storage = storage;
+    this.decks = new RowLog(storage, 'decks');
+    this.cards = new RowLog(storage, 'cards');
+    this.history = new RowLog(storage, 'history');
+    this.cardRows = 0;
+  }
+
+  /** () → {format, cursor, skew, settled, refused} */
+  async readState() {
+    const state = (await this.storage.read('state')) ?? EMPTY;
+    if (state.format > FORMAT) {
+      throw new Refusal('newer_format');
+    }
+    return state;
+  }
+
+  writeState(state) {
+    return this.storage.write('state', state);
+  }
+
+  /** () → {decks, cards}, oldest version first. */
+  async readRecords() {
+    const records = {decks: [], cards: []};
+    await this.decks.read(deck => records.decks.push(deck));
+    this.cardRows = await this.cards.read(row =>
+      records.cards.push(cardFromRow(row)),
+    );
+    return records;
+  }
+
+  /** () → Map of id → review */
+  async readHistory() {
+    const reviews = new Map();
+    await this.history.read(row =>
+      row.length > 1
+        ? reviews.set(row[0], reviewFromRow(row))
+        : reviews.delete(row[0]),
+    );
+    return reviews;
+  }
+
+  /** (a page of /changes) → its {decks, cards} as they will be read back. */
+  async add(page) {
+    const rows = page.cards.map(cardToRow);
+    await this.decks.append(page.decks);
+    await this.cards.append(rows);
+    await this.history.append([
+      ...page.reviews.map(reviewToRow),
+      ...page.undone.map(id => [id]),
+    ]);
+    this.cardRows += rows.length;
+    return {decks: page.decks, cards: rows.map(cardFromRow)};
+  }
+
+  /** (Map of the current cards) drops their old versions once these are a third of the log. */
+  async compact(cards) {
+    if (this.cardRows > cards.size * 1.5 + 50) {
+      await this.cards.rewrite([...cards.values()].map(cardToRow));
+      this.cardRows = cards.size;
+    }
+  }
+}

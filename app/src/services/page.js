@@ -1,0 +1,6 @@
+// A phone has no page around the app.
+
+/** (lang, 'rtl' | 'ltr') */
+export const setPageLanguage = () => {};
+
+export const keepPageOffline = () => {};
