@@ -35,8 +35,6 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
   await generateSW({
     globDirectory: DIST,
     globPatterns: ['**/*.{html,js,css,ttf,ico}'],
-    // The fonts' paths hold "node_modules", which is left out by default.
-    globIgnores: [],
     swDest: join(DIST, 'sw.js'),
     maximumFileSizeToCacheInBytes: 10 * 1024 * 1024,
     modifyURLPrefix: {'index.html': '/'},

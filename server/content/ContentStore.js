@@ -19,11 +19,9 @@ export class ContentStore {
         .insertInto('contentRevisions')
         .values({kind, revision: 1})
         .onConflict(conflict =>
-          conflict
-            .column('kind')
-            .doUpdateSet(eb => ({
-              revision: eb('contentRevisions.revision', '+', 1),
-            })),
+          conflict.column('kind').doUpdateSet(eb => ({
+            revision: eb('contentRevisions.revision', '+', 1),
+          })),
         )
         .execute();
       return write(trx);

@@ -23,12 +23,10 @@ export const sendError = (error, request, reply) => {
     code: error.code,
     frames,
   });
-  return reply
-    .code(500)
-    .send({
-      message: 'The server had a problem. Try again.',
-      code: 'server_error',
-    });
+  return reply.code(500).send({
+    message: 'The server had a problem. Try again.',
+    code: 'server_error',
+  });
 };
 
 export default plugin(async app => {

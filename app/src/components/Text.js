@@ -18,12 +18,18 @@ const Block = ({
   variant = 'body',
   tone = 'text',
   center,
+  paragraph,
   lang,
   style,
   children,
   ...rest
 }) => {
-  const own = useTextStyle(wordsOf(children), variant, Boolean(lang));
+  const own = useTextStyle(
+    wordsOf(children),
+    variant,
+    Boolean(lang),
+    paragraph,
+  );
   return (
     <NativeText
       dir={own.direction}
@@ -52,7 +58,8 @@ const Span = ({tone, style, ...rest}) => (
 
 /**
  * `variant` is a key of the theme's `type` and `tone` one of its `colors`. Give `lang` for anything
- * that is not interface text. Inside another Text it is a span, which takes only `tone` and `style`.
+ * that is not interface text; a `paragraph` of it starts at its own language's side.
+ * Inside another Text it is a span, which takes only `tone` and `style`.
  */
 const Text = props =>
   useContext(InsideText) ? <Span {...props} /> : <Block {...props} />;

@@ -11,22 +11,28 @@ const directionOf = (text, layout, isContent) => {
   return textDirection(text) ?? layout;
 };
 
-/** (text, variant, isContent) → {direction, style}: its size, typeface and own direction. */
-export const useTextStyle = (text, variant, isContent) => {
+const alignmentOf = (side, layout) => {
+  // Phones mirror "left" in a right-to-left layout; browsers do not.
+  const isLeft = Platform.OS === 'web' ? side === 'ltr' : side === layout;
+  return isLeft ? 'left' : 'right';
+};
+
+/** (text, variant, isContent, isParagraph?) → {direction, style}: its size, typeface and own direction. */
+export const useTextStyle = (text, variant, isContent, isParagraph) => {
   const scale = useTextScale();
   const layout = useDirection();
   const {size, weight} = type[variant];
   const direction = directionOf(text, layout, isContent);
-  const arabic = layout === 'rtl' || hasRtlLetters(text);
+  const isArabicScript = hasRtlLetters(text);
+  const arabic = isArabicScript || layout === 'rtl';
   const fontSize = Math.round(size * scale);
   return {
     direction,
     style: {
       fontSize,
-      lineHeight: Math.round(fontSize * (arabic ? 1.55 : 1.3)),
+      lineHeight: Math.round(fontSize * (isArabicScript ? 1.55 : 1.3)),
       writingDirection: direction,
-      // Phones mirror "left" in a right-to-left layout; browsers do not.
-      textAlign: Platform.OS === 'web' && layout === 'rtl' ? 'right' : 'left',
+      textAlign: alignmentOf(isParagraph ? direction : layout, layout),
       ...(arabic
         ? {
             fontFamily:

@@ -7,13 +7,11 @@ const DeckPicker = props => {
   const {t} = useTranslation();
   const options = useCollection(
     collection =>
-      collection
-        .decks()
-        .map(deck => ({
-          value: deck.id,
-          label: deck.name,
-          detail: t('common.cards', {count: collection.cardCount(deck.id)}),
-        })),
+      collection.decks().map(deck => ({
+        value: deck.id,
+        label: deck.name,
+        detail: t('common.cards', {count: collection.cardCount(deck.id)}),
+      })),
     [t],
   );
   return (

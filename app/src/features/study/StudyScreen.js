@@ -12,13 +12,11 @@ const StudyScreen = ({navigation}) => {
   const {t} = useTranslation();
   const downloading = useDownloading();
   const rows = useCollection(collection =>
-    collection
-      .decks()
-      .map(deck => ({
-        deck,
-        cards: collection.cardCount(deck.id),
-        due: collection.dueCount(deck.id).total,
-      })),
+    collection.decks().map(deck => ({
+      deck,
+      cards: collection.cardCount(deck.id),
+      due: collection.dueCount(deck.id).total,
+    })),
   );
   const hasDecks = rows.length > 0;
 
