@@ -53,7 +53,7 @@ module.exports = {
           ...featureZones,
           {target: './core', from: ['./app', './server', './content']},
           {target: './server', from: './app'},
-          {target: './app', from: ['./server', './content']},
+          {target: './app/src', from: ['./server', './content']},
         ],
       },
     ],

@@ -1,0 +1,2 @@
+export {default as ConsentSheet} from './ConsentSheet';
+export {useAiStatus} from './useAiStatus';
