@@ -1,0 +1,114 @@
+import multipart from '@fastify/multipart';
+import {notFound} from '../../errors.js';
+import {list, noContent, object} from '../../schemas.js';
+import {readAttempt, startAttempt, submitAttempt} from './attempts.js';
+import {examSet} from './kind.js';
+import {readProgress} from './progress.js';
+import {findRecording, readFeedback} from './queries.js';
+import {UPLOAD_OPTIONS, saveRecording} from './recordings.js';
+import * as schemas from './schemas.js';
+import {attemptView, paperView} from './views.js';
+
+const keyOf = ({user, params: {id, ...task}}) => ({
+  userId: user.id,
+  attemptId: id,
+  ...task,
+});
+
+export default async app => {
+  const {db} = app;
+  await app.content.register(examSet);
+  await app.register(multipart, UPLOAD_OPTIONS);
+
+  app.post(
+    '/attempts',
+    {
+      schema: {
+        summary: 'Start a part, a section or a full mock exam',
+        body: schemas.start,
+        response: {200: object(schemas.paperFields)},
+      },
+    },
+    async ({user, body}) => paperView(await startAttempt(app, user.id, body)),
+  );
+
+  app.get(
+    '/attempts/:id',
+    {
+      schema: {
+        summary: 'An attempt; once submitted, with its keys and feedback',
+        params: schemas.attemptParams,
+        response: {
+          200: object({
+            ...schemas.paperFields,
+            feedback: list(schemas.feedback),
+          }),
+        },
+      },
+    },
+    async request => ({
+      feedback: await readFeedback(db, keyOf(request)),
+      ...paperView(await readAttempt(db, keyOf(request))),
+    }),
+  );
+
+  app.post(
+    '/attempts/:id/submit',
+    {
+      schema: {
+        summary: 'Submit the answers and score Reading and Listening',
+        params: schemas.attemptParams,
+        body: schemas.submission,
+        response: {200: object({attempt: schemas.attempt})},
+      },
+    },
+    async request => ({
+      attempt: attemptView(
+        await submitAttempt(db, keyOf(request), request.body.answers),
+      ),
+    }),
+  );
+
+  app.put(
+    '/attempts/:id/recordings/:itemId',
+    {
+      schema: {
+        summary: 'Send a spoken answer, before submitting',
+        consumes: ['multipart/form-data'],
+        params: schemas.taskParams,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      await saveRecording(db, keyOf(request), request);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/attempts/:id/recordings/:itemId',
+    {
+      compress: false,
+      schema: {summary: 'A spoken answer', params: schemas.taskParams},
+    },
+    async (request, reply) => {
+      const recording = await findRecording(db, keyOf(request));
+      if (!recording) {
+        throw notFound();
+      }
+      return reply.type(recording.type).send(recording.audio);
+    },
+  );
+
+  app.get(
+    '/progress',
+    {
+      schema: {
+        summary: 'Level estimates, a chart for each skill and past attempts',
+        querystring: object({exam: schemas.exam}),
+        response: {200: schemas.progress},
+      },
+    },
+    ({user, query}) => readProgress(db, user.id, query.exam),
+  );
+};
