@@ -1,0 +1,241 @@
+import {
+  button,
+  dueCount,
+  expect,
+  field,
+  newLearner,
+  press,
+  rate,
+  signIn,
+  test,
+  text,
+} from './support/index.js';
+
+const WORDS = [
+  ['pain', 'bread'],
+  ['eau', 'water'],
+  ['lait', 'milk'],
+];
+
+const review = async (page, learner, words = WORDS, deck) => {
+  await learner.addDeck(words, deck);
+  await signIn(page, learner, 'review');
+  await button(page, 'Show answer').waitFor();
+};
+
+const ratingsOf = learner =>
+  expect.poll(async () =>
+    (await learner.pull()).reviews.map(({rating}) => rating),
+  );
+
+const front = page => page.getByTestId('card-front');
+
+/** Two taps on one spot, 80 ms apart by the page's own clock. */
+const doubleTap = async target => {
+  await target.click({trial: true});
+  await target.evaluate(async element => {
+    const {x, y, height} = element.getBoundingClientRect();
+    element.click();
+    await new Promise(resolve => setTimeout(resolve, 80));
+    document.elementFromPoint(x + 20, y + height / 2).click();
+  });
+};
+
+test('a double tap on Show answer rates nothing, and on Good rates once', async ({
+  page,
+  learner,
+}) => {
+  await review(page, learner);
+  await doubleTap(button(page, 'Show answer'));
+  await expect(page.getByTestId('card-back')).toHaveText('bread');
+  await doubleTap(button(page, /^Good,/));
+  await expect(front(page)).toHaveText('eau');
+  await expect(button(page, 'Show answer')).toBeEnabled();
+  await ratingsOf(learner).toEqual(['good']);
+});
+
+test('the buttons show their intervals and never move', async ({
+  page,
+  learner,
+}) => {
+  await review(page, learner, [
+    ['pain', 'bread'],
+    ['long', 'a very long meaning '.repeat(90)],
+  ]);
+  const places = () =>
+    Promise.all(
+      ['Again, 10 min', 'Hard, 12 min', 'Good, 1 day', 'Easy, 3.3 days'].map(
+        name => button(page, name).boundingBox(),
+      ),
+    );
+  await front(page).click();
+  const first = await places();
+  await press(page, /^Good,/);
+  await press(page, 'Show answer');
+  expect(await places()).toEqual(first);
+  expect(new Set(first.map(({y}) => y)).size).toBe(1);
+});
+
+test('at scale 2.0 the buttons are a 2×2 grid', async ({page, server}) => {
+  await review(page, await newLearner(server.url, {textScale: 2}));
+  await press(page, 'Show answer');
+  const [again, hard, good, easy] = await Promise.all(
+    [/^Again,/, /^Hard,/, /^Good,/, /^Easy,/].map(name =>
+      button(page, name).boundingBox(),
+    ),
+  );
+  expect([hard.y, easy.y, good.x, easy.x]).toEqual([
+    again.y,
+    good.y,
+    again.x,
+    hard.x,
+  ]);
+  expect(good.y).toBeGreaterThan(again.y);
+});
+
+test('a whole review takes only a keyboard', async ({page, learner}) => {
+  await learner.addDeck(WORDS);
+  await signIn(page, learner, 'home');
+  const tabTo = name =>
+    expect(async () => {
+      await page.keyboard.press('Tab');
+      await expect(button(page, name)).toBeFocused({timeout: 100});
+    }).toPass({intervals: [0], timeout: 15_000});
+
+  await tabTo('Review');
+  await page.keyboard.press('Enter');
+  for (const [word, key] of [
+    ['pain', '4'],
+    ['eau', '3'],
+    ['lait', '2'],
+  ]) {
+    await expect(front(page)).toHaveText(word);
+    await page.keyboard.press('1');
+    await page.keyboard.press('Space');
+    await page.getByTestId('card-back').waitFor();
+    await page.keyboard.press(key);
+  }
+  await tabTo('Done');
+  await page.keyboard.press('Enter');
+  await expect(dueCount(page)).toHaveText('1');
+  await ratingsOf(learner).toEqual(['easy', 'good', 'hard']);
+});
+
+test('Undo goes back many steps from the summary, also after a sync', async ({
+  page,
+  learner,
+}) => {
+  await review(page, learner);
+  const {cards: before} = await learner.pull();
+  for (const rating of ['Good', 'Easy', 'Good']) {
+    await rate(page, rating);
+  }
+  await expect(page.getByTestId('total-good')).toHaveText('Good2');
+  await expect(text(page, 'Next review: tomorrow')).toBeVisible();
+  await ratingsOf(learner).toHaveLength(3);
+
+  for (const word of ['lait', 'eau', 'pain']) {
+    await press(page, 'Undo last rating');
+    await expect(front(page)).toHaveText(word);
+  }
+  await expect(button(page, 'Undo last rating')).toBeDisabled();
+  await ratingsOf(learner).toEqual([]);
+  expect((await learner.pull()).cards).toEqual(expect.arrayContaining(before));
+});
+
+test('waiting cards say when they return, and can be reviewed now', async ({
+  page,
+  learner,
+}) => {
+  await review(page, learner, WORDS.slice(0, 1));
+  await rate(page, 'Again');
+  await press(page, 'Done');
+  await expect(dueCount(page)).toHaveText('1');
+  await press(page, 'Review');
+  await expect(text(page, 'Next review: in 10 min')).toBeVisible();
+  await press(page, 'Review now');
+  await rate(page, 'Good');
+  await expect(text(page, 'All done for today')).toBeVisible();
+});
+
+test('a large pile stops after a round, and goes on when asked', async ({
+  page,
+  learner,
+}) => {
+  await review(
+    page,
+    learner,
+    Array.from({length: 27}, (_, index) => [`mot ${index}`, 'word']),
+  );
+  for (let index = 0; index < 25; index += 1) {
+    await expect(front(page)).toHaveText(`mot ${index}`);
+    await page.keyboard.press('Space');
+    await page.getByTestId('card-back').waitFor();
+    await page.keyboard.press('3');
+  }
+  await expect(text(page, '2 still due today')).toBeVisible();
+  await press(page, 'Next round');
+  await expect(text(page, '1 of 2')).toBeVisible();
+});
+
+test('a card is mended in place, and swiped away', async ({page, learner}) => {
+  await review(page, learner);
+  await press(page, 'Show answer');
+  await press(page, 'Edit card');
+  await field(page, 'Back').fill('a loaf');
+  await press(page, 'Save');
+  await expect(page.getByTestId('card-back')).toHaveText('a loaf');
+
+  await page.mouse.move(300, 330);
+  await page.mouse.down();
+  await page.mouse.move(60, 335, {steps: 12});
+  await page.mouse.up();
+  await expect(front(page)).toHaveText('eau');
+  await expect(button(page, 'Show answer')).toBeVisible();
+  await ratingsOf(learner).toEqual(['again']);
+
+  await press(page, 'Edit card');
+  await press(page, 'Delete card');
+  await expect(front(page)).toHaveText('lait');
+});
+
+test('typing the word tells a missing accent from a wrong word, and the learner rates', async ({
+  page,
+  learner,
+}) => {
+  await review(
+    page,
+    learner,
+    [
+      ['élève', 'pupil'],
+      ['école', 'school'],
+    ],
+    {typeAnswer: true},
+  );
+  for (const [typed, verdict] of [
+    ['eleve', 'Almost: check the accents'],
+    ['collège 1', 'Not the same'],
+  ]) {
+    await field(page, 'Type the word').pressSequentially(typed);
+    await page.keyboard.press('Enter');
+    await expect(text(page, verdict)).toBeVisible();
+    await press(page, /^Good,/);
+  }
+  await ratingsOf(learner).toEqual(['good', 'good']);
+});
+
+for (const [uiLang, word, direction] of [
+  ['en', 'مرحبا!', 'rtl'],
+  ['fa', 'Ça va ?', 'ltr'],
+]) {
+  test(`"${word}" keeps its own direction in the ${uiLang} interface`, async ({
+    page,
+    server,
+  }) => {
+    const learner = await newLearner(server.url, {uiLang});
+    await learner.addDeck([[word, 'x']]);
+    await signIn(page, learner, 'review');
+    await expect(front(page)).toHaveCSS('direction', direction);
+    await expect(page.locator('html')).not.toHaveCSS('direction', direction);
+  });
+}
