@@ -7,3 +7,4 @@ export * from './cards/due.js';
 export * from './cards/queue.js';
 export * from './cards/rules.js';
 export * from './cards/schedule.js';
+export {parseCards} from './import/index.js';

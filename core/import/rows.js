@@ -1,0 +1,110 @@
+import Papa from 'papaparse';
+
+// Tabs and pipes hardly occur in a sentence. The last few are how people type a list by hand.
+const UNLIKE_PROSE = ['\t', '|'];
+const SEPARATORS = [
+  ...UNLIKE_PROSE,
+  ';',
+  ',',
+  ' - ',
+  ' – ',
+  ' — ',
+  '=',
+  ':',
+  '؛',
+  '،',
+];
+const SAMPLE_CHARACTERS = 30_000;
+const MAX_LINES = 500_000;
+
+/** (text) → how many line breaks it holds. */
+export const lineBreaks = text =>
+  text.includes('\n') ? text.split('\n').length - 1 : 0;
+
+/** (cells) → how many are not blank. */
+export const filledCount = cells =>
+  cells.reduce((count, cell) => (cell.trim() ? count + 1 : count), 0);
+
+/** (rows) → the commonest number of cells among rows that have several; the smaller on a tie. */
+export const usualWidth = rows => {
+  const counts = new Map();
+  for (const {cells} of rows) {
+    if (cells.length > 1) {
+      counts.set(cells.length, (counts.get(cells.length) ?? 0) + 1);
+    }
+  }
+  return [...counts].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0]?.[0] ?? 1;
+};
+
+/** Makes a quote that opens a cell without closing it plain text, or it would swallow the rows after it. */
+const tameQuotes = (text, separator) => {
+  const edge = `${separator.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')}|\\n`;
+  const padding = separator.includes(' ') ? '' : ' {0,8}';
+  const cell = new RegExp(
+    `(^|${edge})${padding}(?:("[^"]*(?:""[^"]*){0,5000}")${padding}(?=${edge}|$)|("[^\\n]*?)(?=${edge}|$))`,
+    'g',
+  );
+  return text.replace(
+    cell,
+    (_, before, quoted, stray) =>
+      before + (quoted ?? `"${stray.replaceAll('"', '""')}"`),
+  );
+};
+
+/**
+ * (text with \n line ends, separator, rowSeparator?) → [{line, cells}] without blank rows, or null
+ * when there are far too many. Quotes mean nothing once a `rowSeparator` is given, as in Quizlet.
+ */
+export const splitRows = (text, separator, rowSeparator) => {
+  const records = rowSeparator
+    ? text.split(rowSeparator, MAX_LINES).map(row => row.split(separator))
+    : Papa.parse(text.includes('"') ? tameQuotes(text, separator) : text, {
+        delimiter: separator,
+        newline: '\n',
+        preview: MAX_LINES,
+      }).data;
+  if (records.length >= MAX_LINES) {
+    return null;
+  }
+  const between = lineBreaks(rowSeparator || '\n');
+  const rows = [];
+  let line = 1;
+  for (const cells of records) {
+    if (filledCount(cells) > 0) {
+      rows.push({line, cells});
+    }
+    line += cells.reduce((sum, cell) => sum + lineBreaks(cell), between);
+  }
+  return rows;
+};
+
+/** A separator scores for each row that it splits, more when evenly and with no space after it. */
+const fitOf = (sample, separator, rowSeparator) => {
+  const rows = splitRows(sample, separator, rowSeparator).filter(
+    ({cells}) => filledCount(cells) > 1,
+  );
+  if (UNLIKE_PROSE.includes(separator)) {
+    return rows.length * 4;
+  }
+  const width = usualWidth(rows);
+  const isTight = cell => /^\S/.test(cell);
+  return rows.reduce(
+    (sum, {cells}) =>
+      sum +
+      1 +
+      Number(cells.length === width) +
+      Number(/^[,;]$/.test(separator) && cells.slice(1).some(isTight)) +
+      Number(separator.startsWith(' ')) / 2 -
+      // Half of a quoted cell: the split fell inside it.
+      Number(cells.some(cell => /^"|"$/.test(cell))) / 2,
+    0,
+  );
+};
+
+/** (text, rowSeparator?) → the separator that fits its first rows best. */
+export const guessSeparator = (text, rowSeparator) => {
+  const sample = text.trimStart().slice(0, SAMPLE_CHARACTERS);
+  const present = SEPARATORS.filter(separator => sample.includes(separator));
+  const fits = present.map(separator => fitOf(sample, separator, rowSeparator));
+  return present[fits.indexOf(Math.max(...fits))] ?? '\t';
+};
