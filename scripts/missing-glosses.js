@@ -1,0 +1,21 @@
+// usage: node scripts/missing-glosses.js fr|en
+// Prints "lemma, pos, snippet" for each word of the starter content that has no meaning yet.
+//
+// Add "lemma<tab>pos<tab>meaning; meaning" to a file in content/glossary/fr-en/ or en-fr/.
+// Verbs are bare ("eat", "manger", "se lever") and nouns have no article. Where the snippet shows
+// that the word was misread, add its true lemma and pos: a listed reading wins over an unlisted one.
+// "other" means an unknown word; a row for that spelling covers it, whatever its pos.
+import {TEXT_LANGUAGES} from '#core/words';
+import {missingGlosses, shippedTexts} from '../server/lexicon/coverage.js';
+
+const lang = process.argv[2];
+if (!TEXT_LANGUAGES.includes(lang)) {
+  console.error('usage: node scripts/missing-glosses.js fr|en');
+  process.exit(2);
+}
+
+const missing = missingGlosses(await shippedTexts(lang), lang);
+for (const {lemma, pos, snippet} of missing) {
+  console.log(`${lemma}\t${pos}\t${snippet}`);
+}
+console.error(`${missing.length} missing`);

@@ -1,0 +1,147 @@
+import {TEXT_LANGUAGES, wordKey, wordsOf} from '#core/words';
+import {analyse, headwordOf} from './analyse.js';
+import {definitionsOf} from './english/wordnet.js';
+import {expressionsAt} from './expressions.js';
+import {articlesOf} from './french/nouns.js';
+import {conjugate, isAlwaysPronominal} from './french/verbs.js';
+import {FreeDict} from './meanings/FreeDict.js';
+import {
+  listedMeanings,
+  listedPartsOfSpeech,
+  listedSpelling,
+  vocabularyFacts,
+} from './meanings/wordLists.js';
+
+const MAX_MEANINGS = 5;
+const MAX_ENTRIES = 4;
+
+const isExplained = entry => entry.meanings.length > 0 || entry.fallback;
+
+const frenchGrammarOf = ({lemma, pos, gender, pronominal}) => {
+  if (pos === 'verb') {
+    const conjugation = conjugate(lemma, {pronominal});
+    return conjugation && {conjugation};
+  }
+  const known =
+    gender?.length === 1
+      ? gender
+      : (vocabularyFacts('fr', lemma, pos)?.gender ?? gender);
+  return (
+    pos === 'noun' &&
+    known && {gender: known, articles: articlesOf(lemma, known)}
+  );
+};
+
+// In "m'aiment" or "dit-il", the word that is asked about is the verb.
+const isSmallWord = ({readings}) =>
+  !/^(verb|noun|adjective|name|other)$/.test(readings[0].pos);
+
+/** Meanings and grammar for words. Each source is read when it is first needed. */
+export class Lexicon {
+  constructor({dictionaryDir}) {
+    this.freeDict = new FreeDict(dictionaryDir);
+  }
+
+  /** ({lemma, pos, from, to}) → up to five meanings in `to`. English has WordNet's for itself. */
+  meanings(query) {
+    if (query.from === query.to) {
+      const definitions =
+        query.from === 'en' ? definitionsOf(query.lemma, query.pos) : [];
+      return definitions.map(({text}) => text);
+    }
+    const listed = listedMeanings(query);
+    const meanings = listed.length > 0 ? listed : this.freeDict.meanings(query);
+    return [...new Set(meanings)].slice(0, MAX_MEANINGS);
+  }
+
+  /** The meaning in French or English, for a pair that has none. */
+  fallback(query) {
+    return [...TEXT_LANGUAGES.filter(lang => lang !== query.from), query.from]
+      .map(lang => ({lang, meanings: this.meanings({...query, to: lang})}))
+      .find(({meanings}) => meanings.length > 0);
+  }
+
+  /** (reading, {from, to}) → an entry as `GET /lookup` gives it. */
+  entry(reading, {from, to}) {
+    const {lemma, pos, forms} = reading;
+    const headword =
+      from === 'en' ? listedSpelling(from, lemma, pos) : headwordOf(reading);
+    const query = {lemma: headword, pos, from, to};
+    const meanings = this.meanings(query);
+    const fallback = meanings.length === 0 && this.fallback(query);
+    if (reading.pronominal && meanings.length === 0 && !fallback) {
+      const plain = this.entry({...reading, pronominal: false}, {from, to});
+      return isAlwaysPronominal(lemma)
+        ? {...plain, headword, ...frenchGrammarOf(reading)}
+        : plain;
+    }
+    const definitions = from === 'en' ? definitionsOf(lemma, pos) : [];
+    const level = vocabularyFacts(from, headword, pos)?.level;
+    return {
+      lemma,
+      headword,
+      pos,
+      meanings,
+      ...(fallback && {fallback}),
+      ...(definitions.length > 0 && {definitions}),
+      ...(level && {level}),
+      ...(forms && {forms}),
+      ...(from === 'fr' && frenchGrammarOf(reading)),
+    };
+  }
+
+  /** (text, its analysed words, index, {from, to}) → that word's entries, likeliest first. */
+  entriesAt(text, words, index, pair) {
+    const [likeliest, ...others] = words[index].readings;
+    const isUnknown = likeliest.pos === 'other';
+    const parts =
+      isUnknown && likeliest.lemma.includes('-')
+        ? analyse(likeliest.lemma.replaceAll('-', ' '), pair.from)
+        : [];
+    const [first, ...rest] = [
+      likeliest,
+      ...expressionsAt(text, pair.from, words, index),
+      ...others,
+      ...parts.map(part => part.readings[0]),
+    ].map(reading => this.entry(reading, pair));
+    return [
+      ...(isUnknown && !isExplained(first) ? [] : [first]),
+      ...rest.filter(isExplained),
+    ].slice(0, MAX_ENTRIES);
+  }
+
+  /**
+   * ({word, from, to, sentence?, at?}) → entries, likeliest first. `at` is the word's offset in
+   * the sentence, for a word that occurs twice. `word` may be an expression, or hold an elision.
+   */
+  lookup({word, from, to, sentence = '', at = 0}) {
+    const asked = wordsOf(word, from).map(token => wordKey(token.text));
+    if (asked.length === 0) {
+      return [];
+    }
+    const startsIn = words =>
+      [...words.keys()].filter(first =>
+        asked.every((key, i) => key === wordKey(words[first + i]?.text ?? '')),
+      );
+    const text = startsIn(wordsOf(sentence, from)).length > 0 ? sentence : word;
+    const words = analyse(text, from);
+    const starts = startsIn(words);
+    const first = starts.find(index => words[index].start >= at) ?? starts[0];
+
+    const phrase = word.trim();
+    const whole = (asked.length > 1 ? listedPartsOfSpeech(from, phrase) : [])
+      .filter(pos => pos !== 'verb' || !/^s(e |['’])\S+$/.test(phrase))
+      .map(pos => this.entry({lemma: phrase, pos}, {from, to}));
+    const entries = asked
+      .map((_, i) => first + i)
+      .sort((a, b) => isSmallWord(words[a]) - isSmallWord(words[b]))
+      .slice(0, MAX_ENTRIES)
+      .flatMap(index => this.entriesAt(text, words, index, {from, to}));
+    return [...whole, ...entries].filter(
+      (entry, index, all) =>
+        all.findIndex(
+          ({headword, pos}) => headword === entry.headword && pos === entry.pos,
+        ) === index,
+    );
+  }
+}

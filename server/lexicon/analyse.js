@@ -1,0 +1,34 @@
+import {withElision, wordKey, wordsOf} from '#core/words';
+import {englishGrammar} from './english/grammar.js';
+import {frenchGrammar} from './french/grammar.js';
+import {listedPartsOfSpeech} from './meanings/wordLists.js';
+import {rankReadings} from './rank.js';
+
+/** ({lemma, pronominal?}) → the form that a dictionary or a card shows, such as "se lever". */
+export const headwordOf = ({lemma, pronominal}) =>
+  pronominal ? withElision('se', lemma) : lemma;
+
+// The word lists stand in for a frequency list: a reading that they hold is the likelier one.
+const isCommonIn = lang => (lemma, pos) =>
+  listedPartsOfSpeech(lang, lemma).includes(pos) ||
+  (lang === 'fr' &&
+    pos === 'verb' &&
+    listedPartsOfSpeech(lang, withElision('se', lemma)).includes(pos));
+
+const GRAMMARS = {
+  fr: frenchGrammar(isCommonIn('fr')),
+  en: englishGrammar(isCommonIn('en')),
+};
+
+/**
+ * (text, lang) → [{text, start, readings}] for each word, its likeliest reading first. A reading is
+ * {lemma, pos, gender?, number?, pronominal?, forms?: [{tense, person}]}; an unknown word's pos is "other".
+ */
+export const analyse = (text, lang) =>
+  Object.hasOwn(GRAMMARS, lang)
+    ? rankReadings(text, lang, GRAMMARS[lang])
+    : wordsOf(text, lang).map(word => ({
+        text: word.text,
+        start: word.start,
+        readings: [{lemma: wordKey(word.text), pos: 'other'}],
+      }));

@@ -1,0 +1,63 @@
+import {existsSync} from 'node:fs';
+import {join} from 'node:path';
+import {CONTENT_DIR, readContentFolder} from '../content/files.js';
+import {analyse, headwordOf} from './analyse.js';
+import {listedMeanings} from './meanings/wordLists.js';
+
+const EXAM_FOLDERS = {en: 'exams/celpip', fr: 'exams/tcf'};
+const SNIPPET_REACH = 35;
+
+const recordsIn = folder =>
+  existsSync(join(CONTENT_DIR, folder)) ? readContentFolder(folder) : [];
+
+const examTexts = ({passage, recordings, items}) => [
+  passage,
+  ...[...recordings, ...items.map(item => item.spokenPrompt)].flatMap(
+    recording => recording?.script.map(line => line.text),
+  ),
+  ...items.flatMap(item => [item.prompt, ...(item.options ?? [])]),
+];
+
+/** ('en' | 'fr') → every text of the starter content in which a learner can tap a word. */
+export const shippedTexts = async lang => {
+  const stories = await recordsIn('stories');
+  const sentences = await recordsIn('sentences');
+  const examSets = await recordsIn(EXAM_FOLDERS[lang]);
+  return [
+    ...stories
+      .filter(story => story.lang === lang)
+      .flatMap(story => story.paragraphs),
+    ...sentences.map(sentence => sentence[lang]),
+    ...examSets.flatMap(examTexts),
+  ].filter(text => typeof text === 'string');
+};
+
+/**
+ * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word whose likeliest reading has no
+ * meaning in the other language. Names, numbers and lone letters need none.
+ */
+export const missingGlosses = (texts, from) => {
+  const to = from === 'fr' ? 'en' : 'fr';
+  const missing = new Map();
+  for (const text of texts) {
+    for (const {text: word, start, readings} of analyse(text, from)) {
+      const {pos} = readings[0];
+      const lemma = headwordOf(readings[0]);
+      const isExempt = pos === 'name' || pos === 'number' || lemma.length === 1;
+      const key = `${lemma}\t${pos}`;
+      if (
+        !isExempt &&
+        !missing.has(key) &&
+        listedMeanings({lemma, pos, from, to}).length === 0
+      ) {
+        const end = start + word.length;
+        const before = text.slice(Math.max(0, start - SNIPPET_REACH), start);
+        const snippet = `${before}[${word}]${text.slice(end, end + SNIPPET_REACH)}`;
+        missing.set(key, {lemma, pos, snippet: snippet.replace(/\s+/g, ' ')});
+      }
+    }
+  }
+  return [...missing.values()].sort((a, b) =>
+    a.lemma.localeCompare(b.lemma, from),
+  );
+};

@@ -1,0 +1,203 @@
+import {costTable, wordSet} from '../tables.js';
+import {nounGender} from './nouns.js';
+import {frenchReadings} from './readings.js';
+import {isAlwaysPronominal, takesEtre} from './verbs.js';
+
+const NOUN_PHRASE = 'DET 1, ALL 3, PREPDET 2.5, NAME 2, NUM 3, PRO 3';
+const AFTER_DETERMINER = 'NOUN 0, PREADJ 1.5, NAME 2, NUM 3, ADV 3.5, ADJ 4';
+const AFTER_NOUN = `PREP 1, EN 3, PREPDET 2, START 1.5, COMMA 1.5, AND 2.5, ADJ 1.8, VERB 2, PP 3,
+  ADV 3, QUI 3, SUB 3, NE 3, OBJ 3, DET 4, NUM 4, PPR 4, SUBJ 4.5, INF 5.5, ALL 5, SI 5`;
+const AFTER_VERB = `${NOUN_PHRASE}, PREP 1.2, EN 2.5, ADV 1.5, INF 2, START 2, COMMA 2.5, SUB 2.5,
+  AND 3, SI 4, OBJ 3.5, SUBJ 4.5`;
+const CLAUSE = `${NOUN_PHRASE}, SUBJ 1, PREP 2, EN 2.5, ADV 2, SUB 2.5, SI 3, QUI 3, NE 4, OBJ 4`;
+
+const follows = costTable(
+  {
+    START: `${CLAUSE}, START 1, AND 3, IMP 3.5, NOUN 4, PP 4, INF 4, PPR 4, PREADJ 4, ADJ 5, VERB 5, COMMA 3`,
+    COMMA: `${CLAUSE}, AND 2.5, VERB 2.8, PP 3, NOUN 3.2, ADJ 3.5, PPR 3.5, INF 4, IMP 4, PREADJ 4, START 3, COMMA 3`,
+    AND: `${CLAUSE}, VERB 2.5, NOUN 3, ADJ 3, PP 3, INF 3, PPR 4, IMP 4, PREADJ 4, COMMA 4`,
+    SUB: `${CLAUSE}, NOUN 3.5, VERB 3.5, ADJ 4, INF 4, PP 5, PREADJ 4, START 4, COMMA 4`,
+    SI: 'SUBJ 0',
+    DET: AFTER_DETERMINER,
+    PREPDET: AFTER_DETERMINER,
+    ALL: 'DET 0, PRO 2, NOUN 2, NUM 3',
+    PREADJ: 'NOUN 0, PREADJ 3, NAME 3, NUM 4',
+    NUM: 'NOUN 1, PREADJ 3, PREP 2, EN 3, PREPDET 3, START 1.5, COMMA 1.5, AND 3, NUM 3, VERB 3.5, DET 3.5, SUBJ 4, ADJ 4, ADV 4, NAME 4, PP 4, OBJ 4, NE 4',
+    NOUN: `${AFTER_NOUN}, NAME 3.5, NOUN 5`,
+    ADJ: `${AFTER_NOUN}, NAME 4, NOUN 6`,
+    NAME: `${AFTER_NOUN}, NAME 1, NOUN 5, ADJ 4, VERB 1.5`,
+    PRO: `${AFTER_NOUN}, QUI 1.5, SUB 2, ADJ 4`,
+    SUBJ: 'VERB 0, OBJ 1, NE 1.5',
+    QUI: 'VERB 0, OBJ 1.5, NE 2, COMMA 3, SUBJ 3, START 4, PREP 4, DET 4, ADV 4',
+    NE: 'VERB 0, OBJ 1, IMP 2, ADV 3, PRO 4, PPR 4, INF 4',
+    OBJ: 'VERB 0.3, INF 1, OBJ 2.5, PPR 3, IMP 4',
+    PREP: `${NOUN_PHRASE}, NOUN 1.3, INF 1.8, PRO 2.5, NUM 2.5, OBJ 3, PREADJ 3, ADV 3.5, PREP 4, PREPDET 4, SUB 3.5, QUI 4, NE 5, EN 5, ADJ 5, START 5, COMMA 5`,
+    EN: 'NOUN 0.7, NAME 1.5, NUM 1.5, PPR 1.5, DET 3.5, PREADJ 3.5, ADV 3.5, OBJ 4, ADJ 4, PRO 4, ALL 4',
+    VERB: `${AFTER_VERB}, NOUN 3.8, ADJ 3.5, PP 4.5, PREADJ 5`,
+    ETRE: `${AFTER_VERB}, PP 1, ADJ 1.5, NOUN 3.2, INF 5, PREADJ 4`,
+    AVOIR: `${AFTER_VERB}, PP 0, NOUN 3.2, ADJ 6, INF 6, PREADJ 5`,
+    PP: `${AFTER_VERB}, PREP 0.8, PREPDET 2, DET 2, INF 3.5, NOUN 4.2, ADJ 4, PP 4, VERB 4, NE 5, QUI 5`,
+  },
+  9,
+);
+
+const SUBJUNCTIVE_CUES = wordSet(
+  'falloir vouloir souhaiter préférer exiger douter craindre pour bien avant afin sans pourvu',
+);
+const OPENING = {role: 'START', agreement: ''};
+
+const pick = (agreement, letters) => agreement?.match(letters)?.[0] ?? '';
+const clash = (a, b, letters) =>
+  pick(a, letters) && pick(b, letters) && pick(a, letters) !== pick(b, letters);
+const personOf = ({agreement}) =>
+  /\d/.test(agreement) ? Number(agreement) : undefined;
+const isVerb = ({pos}) => pos === 'verb';
+
+const agreementCost = (context, {role, agreement}) => {
+  const inPhrase = /DET|PREADJ/.test(context.role) && /NOUN|ADJ/.test(role);
+  const describes =
+    /^(NOUN|ADJ)$/.test(context.role) && /^(ADJ|PP)$/.test(role);
+  const clashes = [/[mf]/, /[sp]/].filter(letters =>
+    clash(context.agreement, agreement, letters),
+  ).length;
+  return clashes * (inPhrase ? 4 : describes ? 1.5 : 0);
+};
+
+const verbCost = (context, {forms}) => {
+  const persons = forms.map(form => form.person);
+  if (context.subject !== undefined) {
+    return persons.includes(context.subject) ? 0 : 6;
+  }
+  const isThird = persons.includes(2) || persons.includes(5);
+  // A clause has one conjugated verb, and with no pronoun its subject is in the third person.
+  return (
+    (isThird ? 0 : 2.5) + (context.hasVerb && context.role !== 'AND' ? 2 : 0)
+  );
+};
+
+const cost = (context, reading, word) => {
+  const {role} = reading;
+  if (word?.attached && reading.pos === 'pronoun') {
+    // dit-il, donne-moi
+    const fits = (role === 'SUBJ') !== context.imperative;
+    return context.afterVerb ? (fits ? 0 : 3) : 8;
+  }
+  return (
+    follows(context.role, role) +
+    // An adverb is looked through (a déjà mangé), but seldom comes before a noun.
+    (context.afterAdverb ? ({NOUN: 2, ADJ: -1, PREADJ: -0.5}[role] ?? 0) : 0) +
+    agreementCost(context, reading) +
+    (role === 'VERB' ? verbCost(context, reading) : 0) +
+    (role === 'PP' &&
+    context.role === 'ETRE' &&
+    (context.reflexive || takesEtre(reading.lemma))
+      ? -3
+      : 0)
+  );
+};
+
+const roleAsContext = reading => {
+  if (!isVerb(reading)) {
+    return reading.role;
+  }
+  const plain = reading.role === 'PP' ? 'PP' : 'VERB';
+  return {être: 'ETRE', avoir: 'AVOIR'}[reading.lemma] ?? plain;
+};
+
+const advance = (context, reading, word) => {
+  const {role, lemma, agreement} = reading;
+  if (word?.attached && reading.pos === 'pronoun') {
+    return context;
+  }
+  if (role === 'ADV') {
+    return {...context, afterAdverb: true, lemma};
+  }
+  const opensClause = /^(START|SUB|SI|QUI|SUBJ)$/.test(role);
+  const keepsSubject = /^(NE|OBJ)$/.test(role);
+  const isAuxiliary = /^(être|avoir)$/.test(lemma) && isVerb(reading);
+  const own = personOf(reading);
+  const speaker =
+    role === 'SUBJ' ? own : opensClause ? undefined : context.speaker;
+  const isReflexive =
+    role === 'OBJ' &&
+    (lemma === 'se' || (own !== undefined && own === speaker));
+  return {
+    role: roleAsContext(reading),
+    lemma,
+    agreement:
+      role === 'PREADJ' && !pick(agreement, /[mf]/)
+        ? context.agreement
+        : agreement,
+    // The subject pronoun that still waits for its verb, and the clause's last one.
+    subject: role === 'SUBJ' ? own : keepsSubject ? context.subject : undefined,
+    speaker,
+    hasVerb:
+      role === 'VERB' || (!opensClause && role !== 'COMMA' && context.hasVerb),
+    afterVerb: isVerb(reading),
+    imperative: role === 'IMP',
+    reflexive:
+      isReflexive ||
+      ((keepsSubject || (isAuxiliary && lemma === 'être')) &&
+        context.reflexive),
+    auxiliary:
+      isAuxiliary && role === 'VERB'
+        ? likeliestForms(reading, context)[0]
+        : undefined,
+    subjunctive:
+      lemma === 'que'
+        ? SUBJUNCTIVE_CUES.has(context.lemma)
+        : !isVerb(reading) && role !== 'START' && context.subjunctive,
+  };
+};
+
+const likeliestForms = ({lemma, role, forms}, context) => {
+  if (role === 'PP') {
+    const isCompound =
+      context.auxiliary?.tense === 'present' &&
+      (context.role === 'AVOIR' || context.reflexive || takesEtre(lemma));
+    return isCompound
+      ? [{tense: 'compoundPast', person: context.auxiliary.person}, ...forms]
+      : forms;
+  }
+  const fitting = forms.filter(({person}) =>
+    context.subject === undefined
+      ? person === 2 || person === 5
+      : person === context.subject,
+  );
+  const rank = ({tense}) =>
+    (tense === 'subjunctive') === Boolean(context.subjunctive) ? 0 : 1;
+  return [...(fitting.length > 0 ? fitting : forms)].sort(
+    (a, b) => rank(a) - rank(b),
+  );
+};
+
+const finish = (reading, context) => {
+  const {lemma, pos, agreement} = reading;
+  if (pos === 'verb') {
+    const pronominal =
+      context.reflexive && lemma !== 'être' && lemma !== 'avoir';
+    return {
+      lemma,
+      pos,
+      forms: likeliestForms(reading, context),
+      ...((pronominal || isAlwaysPronominal(lemma)) && {pronominal: true}),
+    };
+  }
+  const ofDeterminer = /DET|PREADJ/.test(context.role)
+    ? pick(context.agreement, /[mf]/)
+    : '';
+  const listed = pick(agreement, /[mf]/);
+  const gender =
+    pos === 'noun' ? nounGender(lemma, listed, ofDeterminer) : listed;
+  const number = {s: 'singular', p: 'plural'}[pick(agreement, /[sp]/)];
+  return {lemma, pos, ...(gender && {gender}), ...(number && {number})};
+};
+
+/** (isCommon(lemma, pos)) → the French grammar for `rankReadings`. */
+export const frenchGrammar = isCommon => ({
+  readingsOf: word => frenchReadings(word, isCommon),
+  opening: OPENING,
+  cost,
+  advance,
+  finish,
+});
