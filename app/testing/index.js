@@ -16,7 +16,12 @@ export const press = async (name, role = 'button') =>
 export const openTab = name => press(name, 'tab');
 
 export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEvent.changeText(
+    (await screen.findAllByLabelText(label)).find(
+      element => element.type === 'TextInput',
+    ),
+    text,
+  );
 
 /** Starts the whole app as on a new phone. */
 export const installApp = async () => {

@@ -49,8 +49,9 @@ test('a newcomer chooses settings, signs up, adds a card and signs out', async (
 
 test('text size and a right-to-left language apply at once', async () => {
   await installApp();
-  await press('Increase: Text size');
-  expect(screen.getByText('Welcome')).toHaveStyle({fontSize: 26});
+  // The presets report a system text size of 200%, which is where the app starts.
+  await press('Decrease: Text size');
+  expect(screen.getByText('Welcome')).toHaveStyle({fontSize: 46});
   await press(/^App language/);
   await press(/^فارسی/);
   expect(await screen.findByText('خوش آمدید')).toHaveStyle({
