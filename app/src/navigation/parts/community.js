@@ -1,2 +1,6 @@
+import {CommunityDecksScreen} from '../../features/community';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  {name: 'CommunityDecks', path: 'community', component: CommunityDecksScreen},
+];

@@ -1,0 +1,79 @@
+import {actions} from '@exam-prep/core/sync';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Notice,
+  Panel,
+  Row,
+  Sheet,
+  Text,
+  useTask,
+} from '../../components';
+import {commit, getCollection} from '../../store/collection';
+
+const MOST_SHOWN = 30;
+
+const DeckPreview = ({deck, added, onClose}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id, name, lang, targetLang, cards} = deck;
+
+  const addCopy = async () => {
+    const fields = {
+      name,
+      frontLang: targetLang,
+      backLang: lang,
+      sourceCommunityId: id,
+    };
+    const [{record}] = await commit(actions.addDeck(fields, cards));
+    return record;
+  };
+  const open = useTask(async route => {
+    const copy =
+      getCollection()
+        .decks()
+        .find(own => own.sourceCommunityId === id) ?? (await addCopy());
+    onClose();
+    navigation.navigate(route, {deckId: copy.id});
+  });
+
+  return (
+    <Sheet
+      title={name}
+      titleLang={lang}
+      onClose={onClose}
+      footer={
+        <>
+          <Notice error={open.error} />
+          <Button
+            busy={open.busy}
+            label={t(added ? 'community.open' : 'community.add')}
+            onPress={() => open.run(added ? 'Deck' : 'Review')}
+          />
+        </>
+      }>
+      {added && <Notice kind="success" text={t('community.alreadyAdded')} />}
+      <Text tone="muted">{t('common.cards', {count: cards.length})}</Text>
+      <Panel>
+        {cards.slice(0, MOST_SHOWN).map(({front, back}) => (
+          <Row key={front} spread>
+            <Text variant="label" lang={targetLang}>
+              {front}
+            </Text>
+            <Text tone="muted" lang={lang}>
+              {back}
+            </Text>
+          </Row>
+        ))}
+        {cards.length > MOST_SHOWN && (
+          <Text center tone="muted">
+            {t('community.more', {n: cards.length - MOST_SHOWN})}
+          </Text>
+        )}
+      </Panel>
+    </Sheet>
+  );
+};
+
+export default DeckPreview;
