@@ -1,4 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors} from '../config/theme';
 import {useDirection, useTextScale} from '../store/settings';
@@ -24,4 +25,4 @@ const styles = StyleSheet.create({
   mirrored: {transform: [{scaleX: -1}]},
 });
 
-export default Icon;
+export default memo(Icon);

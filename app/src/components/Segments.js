@@ -1,5 +1,10 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../config/theme';
+
+const Segment = memo(({fill}) => (
+  <View style={[styles.segment, {backgroundColor: fill}]} />
+));
 
 /** Progress as short rounded segments. `fills` may give each finished one its own colour. */
 const Segments = ({label, done, total, fills = []}) => (
@@ -11,12 +16,9 @@ const Segments = ({label, done, total, fills = []}) => (
     aria-valuenow={done}
     style={styles.row}>
     {Array.from({length: total}, (_, index) => (
-      <View
+      <Segment
         key={index}
-        style={[
-          styles.segment,
-          index < done && {backgroundColor: fills[index] ?? colors.action},
-        ]}
+        fill={index < done ? (fills[index] ?? colors.action) : colors.line}
       />
     ))}
   </View>
@@ -24,7 +26,7 @@ const Segments = ({label, done, total, fills = []}) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 3},
-  segment: {flex: 1, height: 8, borderRadius: 4, backgroundColor: colors.line},
+  segment: {flex: 1, height: 8, borderRadius: 4},
 });
 
 export default Segments;

@@ -1,4 +1,4 @@
-import {Children, createContext, useContext} from 'react';
+import {Children, createContext, memo, useContext} from 'react';
 import {Text as NativeText, StyleSheet} from 'react-native';
 import {colors} from '../config/theme';
 import {useTextStyle} from './useTextStyle';
@@ -69,4 +69,4 @@ const styles = StyleSheet.create({
   center: {textAlign: 'center'},
 });
 
-export default Text;
+export default memo(Text);

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {memo, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../config/theme';
@@ -70,4 +70,4 @@ const styles = StyleSheet.create({
   message: {flex: 1},
 });
 
-export default Toast;
+export default memo(Toast);

@@ -1,6 +1,6 @@
 import {planRound, restOfRound, stillPlanned, toIso} from '@exam-prep/core';
 import {actions} from '@exam-prep/core/sync';
-import {useEffect, useRef, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {
   commit,
   getCollection,
@@ -41,23 +41,22 @@ const newRound = (deckId, before, early) =>
 /** (deckId?) → one sitting: the card on show, this round's ratings, and what can be done next. */
 export const useReview = deckId => {
   const [state, setState] = useState(() => newRound(deckId));
-  const card = useCollectionStore(
-    ({collection}) =>
-      state.shown && stillPlanned(collection, deckId, state.shown),
-  );
-  const deck = useCollectionStore(({collection}) =>
-    collection.deck(card?.deckId),
-  );
   const busyTurn = useRef(null);
-  // The last card stays in view for the instant between its rating and the next.
-  const lastSeen = useRef(null);
-  if (card) {
-    lastSeen.current = {card, deck};
-  }
+  const onShow = useRef(null);
+  // While its rating is being stored the card stays as it is, which also saves a redraw.
+  const card = useCollectionStore(({collection}) =>
+    busyTurn.current === state.turn
+      ? onShow.current
+      : state.shown && stillPlanned(collection, deckId, state.shown),
+  );
+  onShow.current = card;
+  const deck = useCollectionStore(({collection}) =>
+    collection.allDecks.get(card?.deckId),
+  );
 
   const wasTakenAway = Boolean(state.shown) && !card;
-  useEffect(() => {
-    if (wasTakenAway && busyTurn.current !== state.turn) {
+  useLayoutEffect(() => {
+    if (wasTakenAway) {
       setState(advance(deckId, state));
     }
   }, [wasTakenAway, deckId, state]);
@@ -103,7 +102,8 @@ export const useReview = deckId => {
   };
 
   return {
-    ...(state.shown && lastSeen.current),
+    card,
+    deck,
     turn: state.turn,
     revealed: state.revealed,
     ratings: state.ratings,
