@@ -52,8 +52,11 @@ export class Replica {
 
     deckIds.forEach(id => this.view.putDeck(id, this.decks.get(id)));
     cardIds.forEach(id => {
-      const card = this.cards.get(id);
-      this.view.putCard(id, card && onDeviceClock(card, skew));
+      const stored = this.cards.get(id);
+      const card = stored && onDeviceClock(stored, skew);
+      if (card !== this.view.allCards.get(id)) {
+        this.view.putCard(id, card);
+      }
     });
     for (const change of pending) {
       if (

@@ -51,8 +51,9 @@ const applyText = (card, record) => {
     state,
     textId: record.changeId,
     scheduleId: card?.scheduleId ?? null,
-    clockShift: 0,
+    clockShift: card?.clockShift ?? 0,
     deletedAt,
+    savedAt: card?.savedAt ?? null,
   };
 };
 

@@ -10,16 +10,31 @@ export const clockSkew = (deviceNow, serverNow) =>
   beyondTolerance(deviceNow - serverNow);
 
 /**
+ * (sentAt: ISO, now: ms) → the {skew, now} of a batch that arrives now. The network only makes a
+ * clock seem behind, so one that is ahead is corrected however little.
+ */
+export const batchClock = (sentAt, now) => {
+  const gap = Date.parse(sentAt) - now;
+  return {now, skew: gap > 0 ? gap : beyondTolerance(gap)};
+};
+
+/**
  * Places an act in the server's time: corrected for skew, never in the future, and after the
  * version that it was made on.
  * (actedAt: ISO, {skew, now}: ms, baseOrder: ms) → {at: ISO, order: ms, clockShift: ms}
  */
 export const placeAct = (actedAt, {skew, now}, baseOrder = 0) => {
   const claimed = Date.parse(actedAt);
-  const order = Math.max(Math.min(claimed - skew, now), baseOrder + 1);
+  const order = Math.max(
+    Math.min(claimed - skew, now),
+    Math.floor(baseOrder) + 1,
+  );
   const at = Math.min(order, now);
   return {at: toIso(at), order, clockShift: beyondTolerance(claimed - at)};
 };
+
+/** (baseOrder) → an order after it, yet before that of any act which `placeAct` puts after it. */
+export const justAfter = (baseOrder = 0) => baseOrder + 1 / 1024;
 
 /** (a, b: {order, id}) → whether `a` is the later write. */
 export const isLater = (a, b) =>

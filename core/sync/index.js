@@ -2,4 +2,5 @@ export * as actions from './actions.js';
 export {Refusal} from './actions.js';
 export * from './changes.js';
 export * from './clock.js';
+export * from './lost.js';
 export * from './Replica.js';

@@ -1,33 +1,17 @@
-import {mkdir, readdir} from 'node:fs/promises';
-import {join} from 'node:path';
-import Sqlite from 'better-sqlite3';
-import {Kysely, Migrator, PostgresDialect, SqliteDialect} from 'kysely';
+import {readdir} from 'node:fs/promises';
+import {Kysely, Migrator, PostgresDialect} from 'kysely';
 import {OperatorError} from '../errors.js';
+import {sqliteDialect} from './sqlite.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
-
-export const sqlitePath = settings => join(settings.dataDir, 'data.sqlite');
-
-const sqliteDialect = async settings => {
-  if (!settings.inMemory) {
-    await mkdir(settings.dataDir, {recursive: true, mode: 0o700});
-  }
-  const database = new Sqlite(
-    settings.inMemory ? ':memory:' : sqlitePath(settings),
-  );
-  database.pragma('journal_mode = WAL');
-  // An acknowledged write must survive a power cut.
-  database.pragma('synchronous = FULL');
-  database.pragma('foreign_keys = ON');
-  return new SqliteDialect({database});
-};
 
 const postgresDialect = async connectionString => {
   const {default: pg} = await import('pg');
   pg.types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({connectionString});
-  // The pool replaces a dropped idle connection; unheard, the event would end the process.
+  // The pool replaces a dropped connection and its query fails; unheard, these would end the process.
   pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
   return new PostgresDialect({pool});
 };
 
@@ -53,6 +37,9 @@ export const openDatabase = async settings => {
       db,
       provider: {getMigrations},
     }).migrateToLatest();
+    if (/previously executed migration .* is missing/.test(error?.message)) {
+      throw new Error('a newer version of this server has upgraded it.');
+    }
     if (error) {
       throw error;
     }

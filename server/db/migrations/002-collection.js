@@ -22,6 +22,7 @@ export const up = async db => {
     .addColumn('backLang', 'text', required)
     .addColumn('typeAnswer', 'integer', required)
     .addColumn('sourceCommunityId', 'text')
+    .addColumn('liveCards', 'integer', column => column.notNull().defaultTo(0))
     .execute();
 
   await editableTable(db, 'cards')
@@ -39,7 +40,7 @@ export const up = async db => {
     .addColumn('lapses', 'integer', required)
     .addColumn('state', 'text', required)
     .addColumn('scheduleId', 'text')
-    .addColumn('scheduleOrder', 'bigint', required)
+    .addColumn('scheduleOrder', 'double precision', required)
     .addColumn('clockShift', 'bigint', required)
     .execute();
 
@@ -52,7 +53,7 @@ export const up = async db => {
     .addColumn('prevInterval', 'double precision', required)
     .addColumn('newInterval', 'double precision', required)
     .addColumn('schedule', 'text')
-    .addColumn('order', 'bigint', required)
+    .addColumn('order', 'double precision', required)
     .addColumn('clockShift', 'bigint', required)
     .addColumn('undone', 'integer', required)
     .execute();
@@ -60,6 +61,13 @@ export const up = async db => {
   // A receipt for each deck or card change, so that one sent twice is applied once.
   await keyedTable(db, 'edits')
     .addColumn('order', 'bigint', required)
+    .execute();
+
+  // The last change number of each saved batch. A device that knows one which is not here has
+  // seen changes that were lost, as they are when a backup is restored.
+  await userTable(db, 'marks')
+    .addColumn('seq', 'bigint', required)
+    .addPrimaryKeyConstraint('marksKey', ['userId', 'seq'])
     .execute();
 
   const index = (name, table, column) =>

@@ -1,5 +1,6 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import {DEFAULT_SETTINGS} from '#core';
+import {runCompiled} from '../../db/compiled.js';
 import {sha256} from '../../hash.js';
 
 export const findUser = (db, column, value) =>
@@ -48,13 +49,16 @@ export const startSession = async (db, userId) => {
   return token;
 };
 
-export const userForToken = (db, token) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .selectAll('users')
-    .where('tokenHash', '=', sha256(token))
-    .executeTakeFirst();
+export const userForToken = async (db, token) => {
+  const [user] = await runCompiled(db, 'userForToken', [sha256(token)], hash =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .selectAll('users')
+      .where('tokenHash', '=', hash),
+  );
+  return user;
+};
 
 export const endSession = (db, token) =>
   db.deleteFrom('sessions').where('tokenHash', '=', sha256(token)).execute();

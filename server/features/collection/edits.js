@@ -22,6 +22,23 @@ export class Edits {
     return this.receipts.has(record.changeId);
   }
 
+  note(id, order) {
+    const receipt = {userId: this.batch.userId, id, order};
+    this.receipts.set(id, receipt);
+    this.batch.changed.edits.add(receipt);
+    return receipt;
+  }
+
+  /** Makes the text of `kept`, now joined with that of `added`, a version after both. */
+  join(kept, added) {
+    const {id, order} = this.note(
+      sha256(`${kept.textId} ${added.textId}`),
+      Math.max(kept.textOrder, added.textOrder),
+    );
+    const updatedAt = [kept.updatedAt, added.updatedAt].sort().at(-1);
+    Object.assign(kept, {textId: id, textOrder: order, updatedAt});
+  }
+
   /** Gives `row` with the change, or a new row with `initial(placed)` when there is none. */
   apply(row, record, fields, initial) {
     const {batch} = this;
@@ -30,13 +47,7 @@ export class Edits {
       batch.clock,
       this.receipts.get(record.after)?.order,
     );
-    const receipt = {
-      userId: batch.userId,
-      id: record.changeId,
-      order: placed.order,
-    };
-    this.receipts.set(receipt.id, receipt);
-    batch.changed.edits.add(receipt);
+    const receipt = this.note(record.changeId, placed.order);
 
     const version = {
       ...fields,

@@ -1,6 +1,9 @@
 import {sql} from 'kysely';
+import {runCompiled, runsOf} from '../../db/compiled.js';
 import {upsertRows} from '../../db/upsert.js';
 import {ApiError} from '../../errors.js';
+
+const VALUES_PER_QUERY = 512;
 
 /** The rows of one user's collection. `db` may be a transaction. */
 export class Rows {
@@ -9,37 +12,73 @@ export class Rows {
     this.userId = userId;
   }
 
-  from(table) {
-    return this.db.selectFrom(table).where('userId', '=', this.userId);
+  /** `build` gets the user's id first, then the values. */
+  run(name, values, build) {
+    return runCompiled(this.db, name, [this.userId, ...values], build);
+  }
+
+  select(table, userId) {
+    return this.db.selectFrom(table).where('userId', '=', userId);
   }
 
   /** Takes the user's row lock, and gives the last change number. */
   async lock() {
-    const user = await this.db
-      .updateTable('users')
-      .set({seq: sql.ref('seq')})
-      .where('id', '=', this.userId)
-      .returning('seq')
-      .executeTakeFirst();
+    const [user] = await this.run('lock', [], userId =>
+      this.db
+        .updateTable('users')
+        .set({seq: sql.ref('seq')})
+        .where('id', '=', userId)
+        .returning('seq'),
+    );
     if (!user) {
       throw new ApiError(401, 'unauthorized');
     }
     return user.seq;
   }
 
-  setSeq(seq) {
-    return this.db
-      .updateTable('users')
-      .set({seq})
-      .where('id', '=', this.userId)
-      .execute();
+  async addMark(mark) {
+    await this.run('setSeq', [mark], (userId, seq) =>
+      this.db.updateTable('users').set({seq}).where('id', '=', userId),
+    );
+    await this.run('addMark', [mark], (userId, seq) =>
+      this.db.insertInto('marks').values({userId, seq}),
+    );
+  }
+
+  /** The last mark that is not after `limit`, or 0. */
+  async markUpTo(limit = Number.MAX_SAFE_INTEGER) {
+    const [mark] = await this.run('markUpTo', [limit], (userId, seq) =>
+      this.select('marks', userId)
+        .select('seq')
+        .where('seq', '<=', seq)
+        .orderBy('seq', 'desc')
+        .limit(1),
+    );
+    return mark?.seq ?? 0;
+  }
+
+  /** Refuses a device that has seen changes which are no longer here. */
+  async requireMark(mark, latest) {
+    if (mark && mark !== latest && (await this.markUpTo(mark)) !== mark) {
+      throw new ApiError(
+        409,
+        'restored',
+        'The server was restored from a backup. See GET /recovery.',
+      );
+    }
   }
 
   async where(table, column, values) {
     const wanted = [...new Set(values)].filter(Boolean);
-    return wanted.length === 0
-      ? []
-      : this.from(table).selectAll().where(column, 'in', wanted).execute();
+    let found = [];
+    for (const run of runsOf(wanted, VALUES_PER_QUERY)) {
+      found = found.concat(
+        await this.run(`${table} by ${column}`, run, (userId, ...slots) =>
+          this.select(table, userId).selectAll().where(column, 'in', slots),
+        ),
+      );
+    }
+    return found;
   }
 
   async byId(table, ids) {
@@ -48,21 +87,22 @@ export class Rows {
     );
   }
 
-  save(table, rows) {
-    return upsertRows(this.db, table, ['userId', 'id'], rows);
+  save(table, rows, only) {
+    return upsertRows(this.db, table, ['userId', 'id'], rows, only);
   }
 
-  since(table, seq, limit) {
-    return this.from(table)
-      .selectAll()
-      .where('seq', '>', seq)
-      .orderBy('seq')
-      .$if(limit !== undefined, query => query.limit(limit))
-      .execute();
+  since(table, after, limit = Number.MAX_SAFE_INTEGER) {
+    return this.run(`${table} since ${limit}`, [after], (userId, seq) =>
+      this.select(table, userId)
+        .selectAll()
+        .where('seq', '>', seq)
+        .orderBy('seq')
+        .limit(sql.lit(limit)),
+    );
   }
 
   liveDecks() {
-    return this.from('decks')
+    return this.select('decks', this.userId)
       .selectAll()
       .where('deletedAt', 'is', null)
       .orderBy('createdAt')
@@ -70,21 +110,13 @@ export class Rows {
       .execute();
   }
 
-  /** With `liveOnly`, leaves out deleted cards and decks, which is far slower. */
-  async cardCount(liveOnly) {
-    const {count} = await this.from('cards')
-      .select(({fn}) => fn.countAll().as('count'))
-      .$if(liveOnly, query =>
-        query
-          .where('deletedAt', 'is', null)
-          .where('mergedInto', 'is', null)
-          .where(
-            'deckId',
-            'in',
-            this.from('decks').select('id').where('deletedAt', 'is', null),
-          ),
-      )
-      .executeTakeFirstOrThrow();
-    return count;
+  /** Leaves out deleted cards, and those of deleted decks. */
+  async cardCount() {
+    const [{count}] = await this.run('cardCount', [], userId =>
+      this.select('decks', userId)
+        .select(({fn}) => fn.sum('liveCards').as('count'))
+        .where('deletedAt', 'is', null),
+    );
+    return count ?? 0;
   }
 }

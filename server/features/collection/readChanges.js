@@ -1,6 +1,14 @@
-const PAGE = {cards: 5000, reviews: 10_000};
+import {toIso} from '#core';
+import {timeOfSeq} from './Batch.js';
 
-export const toDeck = row => ({...row, ownerId: row.userId});
+// Small enough that a phone takes a page in without dropping a tap.
+export const PAGE = {cards: 1000, reviews: 2000};
+
+export const toDeck = row => ({
+  ...row,
+  ownerId: row.userId,
+  savedAt: timeOfSeq(row.seq),
+});
 
 /**
  * (rows, cursor) → one page of changes. The cursor holds a change number for each table, so a new
@@ -19,6 +27,7 @@ export const readChanges = async (rows, since = '0.0.0') => {
 
   for (const card of cards) {
     card.deletedAt ??= card.mergedInto && card.updatedAt;
+    card.savedAt = timeOfSeq(card.seq);
   }
   return {
     decks: decks.map(toDeck),
@@ -31,6 +40,8 @@ export const readChanges = async (rows, since = '0.0.0') => {
       log.at(-1)?.seq ?? reviewSeq,
     ].join('.'),
     more: cards.length === PAGE.cards || log.length === PAGE.reviews,
-    now: new Date().toISOString(),
+    // Read last, so that it covers every row above.
+    mark: await rows.markUpTo(),
+    now: toIso(Date.now()),
   };
 };

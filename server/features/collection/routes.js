@@ -1,7 +1,7 @@
-import {LIMITS} from '#core';
+import {LIMITS, toIso} from '#core';
 import {list, object, time} from '../../schemas.js';
 import {checker} from '../../validation.js';
-import {Batch} from './Batch.js';
+import {Batch, timeOfSeq} from './Batch.js';
 import {Rows} from './queries.js';
 import {readChanges, toDeck} from './readChanges.js';
 import {saveCards} from './saveCards.js';
@@ -15,7 +15,10 @@ const BODY_LIMIT = 16 * 1024 * 1024;
 export default async app => {
   const batchRoute = (url, key, recordSchema, save, summary) => {
     const envelope = items =>
-      object({sentAt: time, [key]: list(items, LIMITS.batch)});
+      object(
+        {sentAt: time, [key]: list(items, LIMITS.batch)},
+        {mark: schemas.mark},
+      );
     const faultOf = checker(recordSchema);
     const options = {
       bodyLimit: BODY_LIMIT,
@@ -27,22 +30,30 @@ export default async app => {
       },
       config: {documented: {body: envelope(recordSchema)}},
     };
-    app.post(url, options, ({user, body}) =>
-      Batch.run(app.db, user.id, body.sentAt, batch => {
-        const wellFormed = body[key].filter(record => {
-          const message = faultOf(record);
-          if (message) {
-            batch.rejected.push({
-              id: typeof record?.id === 'string' ? record.id : null,
-              code: 'invalid',
-              message,
-            });
-          }
-          return !message;
-        });
-        return save(batch, wellFormed);
-      }),
-    );
+    const saveWellFormed = async (batch, body) => {
+      await batch.rows.requireMark(body.mark, batch.mark);
+      const wellFormed = body[key].filter(record => {
+        const message = faultOf(record);
+        if (message) {
+          batch.rejected.push({
+            id: typeof record?.id === 'string' ? record.id : null,
+            code: 'invalid',
+            message,
+          });
+        }
+        return !message;
+      });
+      await save(batch, wellFormed);
+    };
+    app.post(url, options, async ({user, body}) => {
+      const {mark, ...reply} = await Batch.run(
+        app.db,
+        user.id,
+        body.sentAt,
+        batch => saveWellFormed(batch, body),
+      );
+      return 'mark' in body ? {...reply, mark} : reply;
+    });
   };
 
   batchRoute(
@@ -94,12 +105,36 @@ export default async app => {
         summary: 'What changed since a cursor; ask again while `more` is true',
         querystring: object(
           {},
-          {since: {type: 'string', pattern: '^(\\d{1,16}(\\.\\d{1,16}){2})?$'}},
+          {
+            since: {type: 'string', pattern: '^(\\d{1,16}(\\.\\d{1,16}){2})?$'},
+            mark: schemas.mark,
+          },
         ),
         response: {200: schemas.changes},
       },
     },
-    ({user, query}) =>
-      readChanges(new Rows(app.db, user.id), query.since || undefined),
+    async ({user, query}) => {
+      const rows = new Rows(app.db, user.id);
+      await rows.requireMark(query.mark, user.seq);
+      return readChanges(rows, query.since || undefined);
+    },
+  );
+
+  app.get(
+    '/recovery',
+    {
+      schema: {
+        summary:
+          'After a 409: since when the server lacks what this device saw',
+        querystring: object({mark: schemas.mark}),
+        response: {200: schemas.recovery},
+      },
+    },
+    async ({user, query}) => ({
+      lostSince: timeOfSeq(
+        await new Rows(app.db, user.id).markUpTo(query.mark),
+      ),
+      now: toIso(Date.now()),
+    }),
   );
 };

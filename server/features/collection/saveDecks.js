@@ -26,9 +26,11 @@ export const saveDecks = async (batch, records) => {
       };
       const deck = edits.apply(old, record, fields, () => ({
         sourceCommunityId: record.sourceCommunityId ?? null,
+        liveCards: 0,
       }));
       decks.set(deck.id, deck);
       batch.touch('decks', deck);
     }
   }
+  await batch.flush();
 };

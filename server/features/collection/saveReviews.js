@@ -1,21 +1,9 @@
 import {toIso} from '#core';
-import {placeAct} from '#core/sync';
+import {justAfter, placeAct} from '#core/sync';
+import {loadCards, survivorOf} from './merged.js';
 import {offerSchedule, rebuildSchedules} from './schedules.js';
 
-/** (rows, ids) → those cards by id, with every card that they were merged into. */
-const loadCards = async (rows, ids) => {
-  const cards = new Map();
-  for (let wanted = ids; wanted.length > 0;) {
-    const found = await rows.where('cards', 'id', wanted);
-    found.forEach(card => cards.set(card.id, card));
-    wanted = found
-      .map(card => card.mergedInto)
-      .filter(id => id && !cards.has(id));
-  }
-  return cards;
-};
-
-const logEntry = (batch, record, card, baseOrder = 0) => {
+const logEntry = (batch, record, card, baseOrder) => {
   const {at, order, clockShift} = placeAct(
     record.reviewedAt,
     batch.clock,
@@ -35,7 +23,7 @@ const logEntry = (batch, record, card, baseOrder = 0) => {
     newInterval: record.newInterval ?? schedule.intervalDays,
     schedule: schedule && JSON.stringify(schedule),
     // A spread sits just after the version that it moved, so it never hides a review it had not seen.
-    order: record.kind === 'spread' ? baseOrder + 1 : order,
+    order: record.kind === 'spread' ? justAfter(baseOrder) : order,
     clockShift,
     undone: Number(record.undone ?? false),
   };
@@ -56,10 +44,7 @@ export const saveReviews = async (batch, records) => {
 
   for (const record of records) {
     const logged = log.get(record.id);
-    let card = cards.get(logged?.cardId ?? record.cardId);
-    while (card?.mergedInto) {
-      card = cards.get(card.mergedInto);
-    }
+    const card = survivorOf(cards, cards.get(logged?.cardId ?? record.cardId));
     if (!card) {
       batch.reject(record, 'not_found');
       continue;
@@ -74,8 +59,10 @@ export const saveReviews = async (batch, records) => {
       );
       log.set(review.id, review);
       batch.touch('reviews', review);
-      if (schedule && !review.undone && offerSchedule(card, review, schedule)) {
-        batch.touch('cards', card);
+      // Even when it loses: `savedAt` tells a device whose history a restored server may lack.
+      batch.touch('schedules', card);
+      if (schedule && !review.undone) {
+        offerSchedule(card, review, schedule);
       }
     } else if (record.undone && !logged.undone) {
       logged.undone = 1;

@@ -9,20 +9,17 @@ export const unreviewed = (createdAt, clockShift) => ({
   clockShift,
 });
 
-/** Gives the card a review's schedule, if that is the last write. Says whether it was. */
+export const SCHEDULE_COLUMNS = Object.keys(unreviewed());
+
+/** Gives the card a review's schedule, if that is the last write. */
 export const offerSchedule = (card, review, schedule) => {
-  const wins = isLater(review, {
-    order: card.scheduleOrder,
-    id: card.scheduleId ?? '',
-  });
-  if (wins) {
+  if (isLater(review, {order: card.scheduleOrder, id: card.scheduleId ?? ''})) {
     Object.assign(card, schedule ?? JSON.parse(review.schedule), {
       scheduleId: review.id,
       scheduleOrder: review.order,
       clockShift: review.clockShift,
     });
   }
-  return wins;
 };
 
 /** Works the cards' schedules out again from the log, after an undo or a merge. */
@@ -34,7 +31,7 @@ export const rebuildSchedules = async (batch, cards) => {
   const byId = new Map(cards.map(card => [card.id, card]));
   for (const card of cards) {
     Object.assign(card, unreviewed(card.createdAt, card.clockShift));
-    batch.touch('cards', card);
+    batch.touch('schedules', card);
   }
   for (const review of await batch.rows.where(
     'reviews',

@@ -92,10 +92,21 @@ export const rescheduleRecord = object(
   {after, undone: boolean},
 );
 
-export const batchReply = object({
-  accepted: list(string),
-  rejected: list(object({id: nullable(string), code: string, message: string})),
-});
+export const mark = {
+  ...integer(0, Number.MAX_SAFE_INTEGER),
+  description:
+    'The last one received, or 0. The reply is 409 if the server has lost it',
+};
+
+export const batchReply = object(
+  {
+    accepted: list(string),
+    rejected: list(
+      object({id: nullable(string), code: string, message: string}),
+    ),
+  },
+  {mark},
+);
 
 const storedFields = {
   id: uuid,
@@ -103,6 +114,7 @@ const storedFields = {
   updatedAt: time,
   deletedAt: nullable(time),
   textId: string,
+  savedAt: {type: 'integer', description: 'When last stored, in ms since 1970'},
 };
 
 export const deck = object({
@@ -134,5 +146,11 @@ export const changes = object({
   undone: {...list(uuid), description: 'Reviews taken back'},
   cursor: string,
   more: boolean,
+  mark,
+  now: time,
+});
+
+export const recovery = object({
+  lostSince: {type: 'integer', description: 'Compare with `savedAt`'},
   now: time,
 });

@@ -1,5 +1,5 @@
 import {Collection, toIso} from '@exam-prep/core';
-import {Refusal, Replica, clockSkew} from '@exam-prep/core/sync';
+import {Refusal, Replica, clockSkew, lostChanges} from '@exam-prep/core/sync';
 import {inTurn} from '../inTurn.js';
 import {Journal} from './Journal.js';
 import {Snapshot} from './Snapshot.js';
@@ -17,7 +17,7 @@ const changesOf = entries => entries.flatMap(entry => entry.changes);
 export class DeviceCollection {
   constructor(io) {
     this.io = io;
-    this.journal = new Journal(io.storage, io.newId);
+    this.journal = new Journal(io);
     this.snapshot = new Snapshot(io.storage);
     this.inTurn = inTurn();
     this.syncInTurn = inTurn();
@@ -47,6 +47,7 @@ export class DeviceCollection {
           collection,
           replica,
           refusals: [],
+          mark: state.mark,
         });
         this.io.onChange(false);
       }),
@@ -91,13 +92,21 @@ export class DeviceCollection {
   /** Sends the journal, then pulls. An entry is dropped only once its effect has been pulled. */
   sync() {
     return this.syncInTurn(async () => {
-      let done = false;
-      while (!done && !this.closed) {
+      while (!this.closed) {
         const {replica} = this;
         const entries = [...this.entries];
-        await this.push(entries);
-        done = await this.pull(replica, entries);
-        if (!done) {
+        try {
+          await this.push(entries);
+          if (await this.pull(replica, entries)) {
+            return;
+          }
+        } catch (error) {
+          if (error.code !== 'restored') {
+            throw error;
+          }
+          await this.recover();
+        }
+        if (!this.closed) {
           await this.load();
         }
       }
@@ -111,40 +120,39 @@ export class DeviceCollection {
       changesOf(entries).filter(change => unsent.has(change)),
     )) {
       const records = changes.map(change => change.record);
-      const {rejected} = await send('POST', path, {
-        body: {sentAt: toIso(now()), [key]: records},
+      const {rejected, mark} = await send('POST', path, {
+        body: {sentAt: toIso(now()), mark: this.mark, [key]: records},
       });
       for (const {id, code} of rejected) {
         refusals.push({code, record: records.find(record => record.id === id)});
       }
+      this.mark = mark;
       changes.forEach(change => unsent.delete(change));
       onChange(false);
     }
   }
 
   /** Gives false when the stored copy moved on meanwhile, as another tab can make it. */
-  async pull(replica, sentEntries) {
+  async pull(replica, sent) {
     const {send, now, exclusive} = this.io;
     for (;;) {
       const askedAt = now().getTime();
       const page = await send('GET', '/changes', {
-        query: {since: this.state.cursor},
+        query: {since: this.state.cursor, mark: this.mark},
       });
       const serverNow = Date.parse(page.now);
       const skew = clockSkew(
         Math.min(Math.max(serverNow, askedAt), now().getTime()),
         serverNow,
       );
-      const kept = await exclusive(() =>
-        this.keep(replica, page, skew, page.more ? [] : sentEntries),
-      );
+      const kept = await exclusive(() => this.keep(replica, page, skew, sent));
       if (!kept || !page.more) {
         return kept;
       }
     }
   }
 
-  async keep(replica, page, measuredSkew, settled) {
+  async keep(replica, page, measuredSkew, sent) {
     const stored = await this.snapshot.readState();
     if (
       this.closed ||
@@ -153,9 +161,11 @@ export class DeviceCollection {
     ) {
       return false;
     }
-    const skew = clockSkew(measuredSkew, stored.skew)
-      ? measuredSkew
-      : stored.skew;
+    const settled = page.more ? [] : sent;
+    const skew =
+      !page.more && clockSkew(measuredSkew, stored.skew)
+        ? measuredSkew
+        : stored.skew;
     if (
       page.cursor === stored.cursor &&
       settled.length === 0 &&
@@ -168,23 +178,52 @@ export class DeviceCollection {
     const state = {
       ...stored,
       cursor: page.cursor,
+      mark: page.mark,
       skew,
       settled: settled.map(entry => entry.id),
-      refused: [...stored.refused, ...this.refusals].slice(-MAX_REFUSED),
+      refused: page.more
+        ? stored.refused
+        : [...stored.refused, ...this.refusals].slice(-MAX_REFUSED),
     };
     await this.snapshot.writeState(state);
 
-    this.state = state;
-    this.refusals = [];
-    this.entries = this.entries.slice(settled.length);
+    // Whatever a page holds has the sent changes in it already.
+    const later = this.entries.slice(sent.length);
+    Object.assign(
+      this,
+      {state, mark: page.mark},
+      !page.more && {entries: later, refusals: []},
+    );
     replica.rebase(
       {...records, settled: changesOf(settled), skew},
-      changesOf(this.entries),
+      changesOf(later),
     );
     this.io.onChange(true);
     await this.journal.drop(state.settled);
     await this.snapshot.compact(replica.cards);
     return true;
+  }
+
+  /** Gives a server that was restored from a backup all that it has lost and this device has. */
+  async recover() {
+    const {send, now, newId, exclusive} = this.io;
+    await this.load();
+    const {replica, state} = this;
+    const reviews = await exclusive(() => this.snapshot.readHistory());
+    const reply = await send('GET', '/recovery', {query: {mark: state.mark}});
+    const skew = now().getTime() - Date.parse(reply.now);
+    for (const {path, key, changes} of toBatches(
+      lostChanges(replica, reviews, reply.lostSince, newId),
+    )) {
+      await send('POST', path, {
+        body: {
+          // These times are the server's own, so they must not be corrected.
+          sentAt: toIso(now().getTime() - skew),
+          [key]: changes.map(change => change.record),
+        },
+      });
+    }
+    await exclusive(() => !this.closed && this.snapshot.startOver());
   }
 
   /** Forgets the list of changes that the server refused. */
@@ -203,12 +242,14 @@ export class DeviceCollection {
   close(erase) {
     this.closed = true;
     const {storage, exclusive} = this.io;
-    return exclusive(async () => {
-      if (erase) {
-        // The cursor goes first: stopped half-way, the next sign-in downloads everything again.
-        await storage.remove(['state']);
-        await storage.remove(await storage.keys(''));
-      }
-    });
+    return this.inTurn(() =>
+      exclusive(async () => {
+        if (erase) {
+          // The cursor goes first: stopped half-way, the next sign-in downloads everything again.
+          await storage.remove(['state']);
+          await storage.remove(await storage.keys(''));
+        }
+      }),
+    );
   }
 }

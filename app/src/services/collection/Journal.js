@@ -7,13 +7,17 @@ const partKey = (id, index, count) =>
 
 /** The changes that the server has not confirmed, in order. Writing an entry is the commit. */
 export class Journal {
-  constructor(storage, newId) {
+  constructor({storage, newId, exclusive}) {
     this.storage = storage;
     this.newId = newId;
+    this.exclusive = exclusive;
     this.count = 0;
   }
 
-  /** () → [{id, keys, changes}]. An entry with a part missing was never committed, and is left out. */
+  /**
+   * () → [{id, changes}]. An entry with a part missing was never committed, and is removed, so
+   * call this within `exclusive`.
+   */
   async read() {
     const keys = await this.storage.keys(PREFIX);
     const values = await this.storage.getMany(keys);
@@ -22,16 +26,19 @@ export class Journal {
       const [, id, , count] = key.split('/');
       this.count = Math.max(this.count, parseInt(id, 10));
       if (!entries.has(id)) {
-        entries.set(id, {id, keys: [], changes: [], missing: Number(count)});
+        entries.set(id, {id, changes: [], missing: Number(count)});
       }
       if (values[index]) {
         const entry = entries.get(id);
-        entry.keys.push(key);
         entry.changes.push(...JSON.parse(values[index]));
         entry.missing -= 1;
       }
     });
-    return [...entries.values()].filter(entry => entry.missing === 0);
+    const all = [...entries.values()];
+    await this.drop(
+      all.filter(entry => entry.missing > 0).map(entry => entry.id),
+    );
+    return all.filter(entry => entry.missing === 0);
   }
 
   /** (changes) → their entry, once it is stored. */
@@ -46,14 +53,20 @@ export class Journal {
         changes.slice(index * CHANGES_PER_PART, (index + 1) * CHANGES_PER_PART),
       ),
     ]);
-    const keys = parts.map(([key]) => key);
+    // A rating is one part, and never waits for a sync or another tab.
+    await (count === 1
+      ? this.write(parts)
+      : this.exclusive(() => this.write(parts)));
+    return {id, changes};
+  }
+
+  async write(parts) {
     try {
       await this.storage.setMany(parts);
     } catch (error) {
-      await this.storage.remove(keys);
+      await this.storage.remove(parts.map(([key]) => key));
       throw error;
     }
-    return {id, keys, changes};
   }
 
   /** (entry ids) */

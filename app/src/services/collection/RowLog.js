@@ -1,4 +1,6 @@
-const SEGMENT_CHARACTERS = 200_000;
+// The screen gets its turn between two calls to storage, so these bound each pause.
+const SEGMENT_CHARACTERS = 64_000;
+const SEGMENTS_PER_READ = 16;
 
 /** JSON rows in numbered segments. Rows are only added, and a later one stands for an earlier. */
 export class RowLog {
@@ -9,13 +11,20 @@ export class RowLog {
 
   /** (visit(row)) → how many rows there were. */
   async read(visit) {
+    const keys = await this.storage.keys(this.prefix);
+    const reads = [];
+    while (keys.length > 0) {
+      reads.push(this.storage.getMany(keys.splice(0, SEGMENTS_PER_READ)));
+    }
+    // The first failure is thrown below; this keeps the others from going unheard.
+    Promise.allSettled(reads);
     let count = 0;
-    for (const segment of await this.storage.getMany(
-      await this.storage.keys(this.prefix),
-    )) {
-      const rows = JSON.parse(segment);
-      rows.forEach(visit);
-      count += rows.length;
+    while (reads.length > 0) {
+      for (const segment of await reads.shift()) {
+        const rows = JSON.parse(segment);
+        rows.forEach(visit);
+        count += rows.length;
+      }
     }
     return count;
   }
@@ -33,7 +42,14 @@ export class RowLog {
   /** Replaces every row. Stopped at any point, the log still reads the same. */
   async rewrite(rows) {
     const oldKeys = await this.storage.keys(this.prefix);
-    await this.write(this.numberOf(oldKeys.at(-1)) + 1, '', rows);
+    try {
+      await this.write(this.numberOf(oldKeys.at(-1)) + 1, '', rows);
+    } catch (error) {
+      // Storage is full: half a copy would take the room that new work needs.
+      const keys = await this.storage.keys(this.prefix);
+      await this.storage.remove(keys.slice(oldKeys.length));
+      throw error;
+    }
     await this.storage.remove(oldKeys);
   }
 

@@ -5,7 +5,20 @@ import {cardFromRow, cardToRow, reviewFromRow, reviewToRow} from './rows.js';
 const FORMAT = 1;
 
 // `settled` names journal entries that this snapshot already holds.
-const EMPTY = {format: FORMAT, cursor: null, skew: 0, settled: [], refused: []};
+const EMPTY = {
+  format: FORMAT,
+  cursor: null,
+  mark: 0,
+  skew: 0,
+  settled: [],
+  refused: [],
+};
+
+function* rowsOf(cards) {
+  for (const card of cards.values()) {
+    yield cardToRow(card);
+  }
+}
 
 /** What the server last said, as stored on the device. Writing `state` commits a pull. */
 export class Snapshot {
@@ -17,7 +30,7 @@ export class Snapshot {
     this.cardRows = 0;
   }
 
-  /** () → {format, cursor, skew, settled, refused} */
+  /** () → {format, cursor, mark, skew, settled, refused} */
   async readState() {
     const state = (await this.storage.read('state')) ?? EMPTY;
     if (state.format > FORMAT) {
@@ -67,8 +80,15 @@ export class Snapshot {
   /** (Map of the current cards) drops their old versions once these are a third of the log. */
   async compact(cards) {
     if (this.cardRows > cards.size * 1.5 + 50) {
-      await this.cards.rewrite([...cards.values()].map(cardToRow));
+      // With no room for the copy, the log stays as it is until it has grown as much again.
+      await this.cards.rewrite(rowsOf(cards)).catch(() => {});
       this.cardRows = cards.size;
     }
+  }
+
+  /** Makes the next pull fetch everything. The cards stay in use meanwhile. */
+  async startOver() {
+    await this.writeState({...(await this.readState()), cursor: '', mark: 0});
+    await this.history.rewrite([]);
   }
 }

@@ -18,6 +18,7 @@ export const cardToRow = card => [
   card.scheduleId,
   card.clockShift,
   card.deletedAt,
+  card.savedAt,
 ];
 
 /** (row) → card */
@@ -38,6 +39,7 @@ export const cardFromRow = row => ({
   scheduleId: row[13],
   clockShift: row[14],
   deletedAt: row[15],
+  savedAt: row[16],
 });
 
 /** (review) → row. A row with only an id takes that review back. */
