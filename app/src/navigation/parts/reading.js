@@ -1,2 +1,8 @@
-export const tabs = [];
-export const screens = [];
+import {ReadScreen, StoryScreen} from '../../features/read';
+
+export const tabs = [
+  {name: 'Read', path: 'read', component: ReadScreen, icon: 'book-open'},
+];
+export const screens = [
+  {name: 'Story', path: 'story/:storyId', component: StoryScreen},
+];

@@ -1,0 +1,2 @@
+export {default as ReadScreen} from './ReadScreen';
+export {default as StoryScreen} from './StoryScreen';

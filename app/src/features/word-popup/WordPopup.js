@@ -1,0 +1,127 @@
+import {cardFieldProblem} from '@exam-prep/core';
+import {joinedWords, sentenceAround} from '@exam-prep/core/words';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Choice, Dialog, Field, Loading, Notice, Sheet} from '../../components';
+import {errorText} from '../../services/i18n';
+import {useTextScale} from '../../store/settings';
+import EntryPanel from './EntryPanel';
+import GrammarPanel from './GrammarPanel';
+import LanguagePair from './LanguagePair';
+import LookupFailure from './LookupFailure';
+import OtherReadings from './OtherReadings';
+import SaveToDeck from './SaveToDeck';
+import {useLookup} from './useLookup';
+import {rememberMeaningLang, useMeaningLang} from './meaningLang';
+
+const backOf = entry => (entry?.fallback ?? entry)?.meanings.join('; ') ?? '';
+
+/** The sheet for the word at offset `start` of `text`. `known` is as for TappableText. */
+const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
+  const {t} = useTranslation();
+  const isLarge = useTextScale() >= 1.5;
+  const [pair, setPair] = useState({from: lang, to: useMeaningLang(lang)});
+  const [start, setStart] = useState(tapped);
+  const [picked, setPicked] = useState(null);
+  const [typed, setTyped] = useState('');
+  const [saved, setSaved] = useState('');
+  const [closing, setClosing] = useState(false);
+
+  const parts = joinedWords(text, lang, tapped);
+  const word = (parts.find(part => part.start === start) ?? parts[0]).text;
+  const {sentence, at} = sentenceAround(text, start);
+  const lookup = useLookup(
+    {word, ...pair, sentence, at},
+    known &&
+      pair.from === lang && {to: known.to, entries: known.entriesAt(start)},
+  );
+  const entries = lookup.data?.entries;
+  const entry =
+    entries?.[picked?.start === start ? picked.index : 0] ?? entries?.[0];
+  const isSettled = Boolean(entries || lookup.error);
+  const needsMeaning = isSettled && !entry?.meanings.length;
+  const back = (needsMeaning && typed.trim()) || backOf(entry);
+  const problem = typed && cardFieldProblem('back', typed);
+
+  const changePair = next => {
+    setPair(next);
+    if (next.to !== pair.to) {
+      rememberMeaningLang(next.to);
+    }
+  };
+  const save = (
+    <SaveToDeck
+      card={{front: entry?.headword ?? word, back, example: sentence}}
+      frontLang={pair.from}
+      backLang={
+        back === typed.trim() ? pair.to : (entry?.fallback?.lang ?? pair.to)
+      }
+      disabled={!back}
+      onSaved={() => setSaved(typed)}
+    />
+  );
+  return (
+    <Sheet
+      title={word}
+      titleLang={lang}
+      footer={!isLarge && save}
+      onClose={
+        typed.trim() === saved.trim() ? onClose : () => setClosing(true)
+      }>
+      <LanguagePair {...pair} onChange={changePair} />
+      {parts.length > 1 && (
+        <Choice
+          hideLabel
+          label={t('lookup.parts')}
+          options={parts.map(part => ({
+            value: part.start,
+            label: part.text,
+            lang,
+          }))}
+          value={start}
+          onChange={setStart}
+        />
+      )}
+      {!isSettled && <Loading />}
+      {lookup.error && <LookupFailure {...lookup} />}
+      {entries?.length === 0 && <Notice text={t('lookup.notFound')} />}
+      {entry && (
+        <EntryPanel entry={entry} {...pair} isPartial={Boolean(lookup.error)} />
+      )}
+      {needsMeaning && (
+        <Field
+          label={t('lookup.ownMeaning')}
+          value={typed}
+          error={problem === 'back_long' && errorText({code: problem})}
+          onChangeText={setTyped}
+        />
+      )}
+      {isLarge && save}
+      {entry && (
+        <GrammarPanel
+          key={`${start} ${entry.headword}`}
+          entry={entry}
+          word={word}
+        />
+      )}
+      <OtherReadings
+        entries={entries ?? []}
+        shown={entry}
+        lang={pair.from}
+        onPick={index => setPicked({start, index})}
+      />
+      {closing && (
+        <Dialog
+          danger
+          title={t('common.discardTitle')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={onClose}
+          onCancel={() => setClosing(false)}
+        />
+      )}
+    </Sheet>
+  );
+};
+
+export default WordPopup;
