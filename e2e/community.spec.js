@@ -50,9 +50,9 @@ test('a language with no decks offers the others, and the exam’s language come
   await press(page, 'Portuguese');
   const targets = page.getByRole('radio');
   await expect(targets).toHaveText([/English/, /French/]);
-  await expect(button(page, /^Moradia · English/)).toBeVisible();
+  await expect(button(page, /^Moradia \(English/)).toBeVisible();
   await targets.last().click();
-  await expect(button(page, /^Moradia · Français/)).toBeVisible();
+  await expect(button(page, /^Moradia \(Français/)).toBeVisible();
 });
 
 test('offline, decks seen before can be added and other languages say why not', async ({
@@ -83,7 +83,7 @@ for (const {name, settings, viewport} of LOOKS) {
     const t = stringsFor(settings.uiLang);
     await page.setViewportSize(viewport);
     await signIn(page, await newLearner(server.url, settings), 'community');
-    const firstDeck = button(page, / · /).first();
+    const firstDeck = button(page, / \(/).first();
     await firstDeck.waitFor();
     await checkLook(page, `community-${name}`);
     await firstDeck.click();

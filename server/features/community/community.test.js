@@ -24,7 +24,7 @@ test('a language gets each topic in English and French, in the table’s order',
   assert.equal(decks.length, 40);
   assert.ok(decks.every(deck => deck.lang === 'fa'));
   const french = decks.filter(deck => deck.targetLang === 'fr');
-  assert.equal(french[0].name, 'ساکن شدن در کانادا · فرانسوی');
+  assert.equal(french[0].name, 'ساکن شدن در کانادا (فرانسوی)');
   assert.deepEqual(french[0].cards[0], {front: 'un pays', back: 'کشور'});
   assert.equal(french.at(-1).id, 'fr-fa-connectors');
 });

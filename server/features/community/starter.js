@@ -1,4 +1,5 @@
 import {languageName} from '#core';
+import {takesElision} from '#core/words';
 import {readContentFolder} from '../../content/files.js';
 
 const STUDIED = ['en', 'fr'];
@@ -10,7 +11,7 @@ const withGender = ({fr, gender, uncountable}) => {
   if (!uncountable) {
     return `${INDEFINITE[gender]} ${fr}`;
   }
-  return /^[aeéiou]/.test(fr)
+  return takesElision(fr)
     ? `l’${fr} (${gender}.)`
     : `${DEFINITE[gender]} ${fr}`;
 };
@@ -20,7 +21,7 @@ const sideOf = (word, lang) =>
 
 const deckOf = (topic, position, targetLang, lang) => ({
   id: `${targetLang}-${lang}-${topic.id}`,
-  name: `${topic.names[lang]} · ${languageName(targetLang, lang)}`,
+  name: `${topic.names[lang]} (${languageName(targetLang, lang)})`,
   lang,
   targetLang,
   position,

@@ -6,7 +6,7 @@ test('a community deck is previewed and added, after a failed save too', async (
   await openApp();
   await openTab('Study');
   await press('Add community deck');
-  await press(/^Housing · French/);
+  await press(/^Housing \(French/);
   expect(screen.getByText('une maison')).toBeOnTheScreen();
 
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('disk full'));
