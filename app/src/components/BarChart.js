@@ -8,6 +8,7 @@ import Row from './Row';
 import Text from './Text';
 
 const HEIGHT = 120;
+const MOST_WIDE_GAPS = 45;
 
 /** `points` are {label, value | null}, oldest first. One is spelled out; a tap or the arrows pick it. */
 const BarChart = ({
@@ -20,6 +21,9 @@ const BarChart = ({
 }) => {
   const {t} = useTranslation();
   const [picked, setPicked] = useState(null);
+  if (points.length === 0) {
+    return null;
+  }
   const index = Math.min(picked ?? startAt, points.length - 1);
   const top = max ?? Math.max(1, ...points.map(point => point.value ?? 0));
   const describe = point =>
@@ -34,11 +38,12 @@ const BarChart = ({
         accessible
         role="img"
         aria-label={`${label}. ${points.map(describe).join(', ')}`}
-        style={styles.bars}>
+        style={[styles.bars, points.length > MOST_WIDE_GAPS && styles.dense]}>
         {points.map((point, place) => (
           <Pressable
             key={place}
             tabIndex={-1}
+            accessible={false}
             style={[styles.slot, place === index && styles.picked]}
             onPress={() => setPicked(place)}>
             <View
@@ -90,9 +95,10 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  slot: {flex: 1, maxWidth: 56, height: HEIGHT, justifyContent: 'flex-end'},
+  dense: {gap: 1},
+  slot: {flex: 1, height: HEIGHT, alignItems: 'center', justifyContent: 'flex-end'},
   picked: {backgroundColor: colors.page},
-  bar: {borderTopStartRadius: 4, borderTopEndRadius: 4},
+  bar: {width: '100%', maxWidth: 56, borderTopStartRadius: 4, borderTopEndRadius: 4},
   readout: {flexDirection: 'row', alignItems: 'center'},
   value: {flex: 1},
 });

@@ -4,6 +4,7 @@ import {Button, Panel, Row, Tag, Text} from '../../components';
 import {colors} from '../../config/theme';
 import {formatNumber} from '../../services/format';
 import {useCollection} from '../../store/useCollection';
+import SpreadOffer from './SpreadOffer';
 
 const SPLIT = {learning: colors.coral, review: colors.green, new: colors.cyan};
 
@@ -47,6 +48,7 @@ const DuePanel = ({deckId, main, children}) => {
         </>
       )}
       {children}
+      <SpreadOffer deckId={deckId} due={due} />
     </Panel>
   );
 };

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, Screen, Text} from '../../components';
 import {Preferences} from '../onboarding';
+import {ReminderPanel} from '../reminder';
 import {SyncPanel} from '../sync-status';
 import AccountPanel from './AccountPanel';
 import AiPanel from './AiPanel';
@@ -10,6 +11,7 @@ const SettingsScreen = ({navigation}) => {
   return (
     <Screen title={t('settings.title')}>
       <Preferences />
+      <ReminderPanel />
       <SyncPanel />
       <ListRow
         icon="archive"
@@ -18,6 +20,11 @@ const SettingsScreen = ({navigation}) => {
       />
       <AiPanel />
       <AccountPanel />
+      <ListRow
+        icon="info"
+        title={t('settings.credits')}
+        onPress={() => navigation.navigate('Credits')}
+      />
       <Text variant="small" tone="muted">
         {t('settings.independence')}
       </Text>

@@ -1,2 +1,6 @@
+import {StatisticsScreen} from '../../features/statistics';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  {name: 'Statistics', path: 'statistics', component: StatisticsScreen},
+];

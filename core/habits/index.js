@@ -1,0 +1,4 @@
+export * from './load.js';
+export * from './reminder.js';
+export * from './spread.js';
+export * from './statistics.js';
