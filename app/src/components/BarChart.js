@@ -96,9 +96,19 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   dense: {gap: 1},
-  slot: {flex: 1, height: HEIGHT, alignItems: 'center', justifyContent: 'flex-end'},
+  slot: {
+    flex: 1,
+    height: HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   picked: {backgroundColor: colors.page},
-  bar: {width: '100%', maxWidth: 56, borderTopStartRadius: 4, borderTopEndRadius: 4},
+  bar: {
+    width: '100%',
+    maxWidth: 56,
+    borderTopStartRadius: 4,
+    borderTopEndRadius: 4,
+  },
   readout: {flexDirection: 'row', alignItems: 'center'},
   value: {flex: 1},
 });
