@@ -91,3 +91,9 @@ export const overallScore = results => {
     ? {share: sumOf(marked, 'score') / sumOf(marked, 'total')}
     : {band: meanBand(entries.flatMap(([, {parts}]) => parts))};
 };
+
+/** (a task's AI feedback, if it has any) → whether asking for it could change it. */
+export const canAskAgain = feedback =>
+  !feedback ||
+  feedback.status === 'quota' ||
+  (feedback.status === 'failed' && feedback.reason !== 'silence');

@@ -75,3 +75,12 @@ export const sendRecording = (api, id, itemId, bytes, type = 'audio/webm') => {
   form.append('file', new Blob([bytes], {type}), 'answer');
   return api.put(`/attempts/${id}/recordings/${itemId}`, form);
 };
+
+/** (fields?) → what a provider would reply when asked for feedback. */
+export const feedbackReply = fields => ({
+  band: 7,
+  criteria: [],
+  corrections: [],
+  nextSteps: ['Link your ideas.'],
+  ...fields,
+});

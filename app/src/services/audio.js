@@ -6,7 +6,7 @@ const SPEECH = {numberOfChannels: 1, bitRate: 48_000};
 const RECORDING_OPTIONS = {
   android: {...android, ...SPEECH},
   ios: {...ios, ...SPEECH},
-  web: {bitsPerSecond: SPEECH.bitRate},
+  web: {mimeType: 'audio/webm', bitsPerSecond: SPEECH.bitRate},
 };
 
 // While recording is allowed, an iPhone plays through its earpiece.

@@ -2,14 +2,7 @@ import {RECORDING_BYTES, itemsOf} from '#core/exams';
 import {ApiError, notFound} from '../../errors.js';
 import {requireAttempt, storeRecording} from './queries.js';
 
-/** What phones and browsers record, with the extension that a transcription server expects. */
-export const EXTENSIONS = new Map([
-  ['audio/mp4', 'm4a'],
-  ['audio/m4a', 'm4a'],
-  ['audio/x-m4a', 'm4a'],
-  ['audio/webm', 'webm'],
-  ['audio/ogg', 'ogg'],
-]);
+const TYPES = ['audio/mp4', 'audio/m4a', 'audio/x-m4a', 'audio/webm'];
 
 export const UPLOAD_OPTIONS = {
   throwFileSizeLimit: false,
@@ -48,8 +41,8 @@ export const saveRecording = async (db, key, request) => {
   if (audio.length < RECORDING_BYTES.min) {
     throw new ApiError(400, 'recording_empty', 'The recording is empty.');
   }
-  if (!EXTENSIONS.has(type)) {
-    const message = 'A recording must be m4a, WebM or Ogg audio.';
+  if (!TYPES.includes(type)) {
+    const message = 'A recording must be m4a or WebM audio.';
     throw new ApiError(415, 'recording_type', message);
   }
   await storeRecording(db, key, {type, audio});

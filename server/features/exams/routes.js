@@ -2,12 +2,15 @@ import multipart from '@fastify/multipart';
 import {notFound} from '../../errors.js';
 import {list, noContent, object} from '../../schemas.js';
 import {readAttempt, startAttempt, submitAttempt} from './attempts.js';
+import {FeedbackService} from './FeedbackService.js';
 import {examSet} from './kind.js';
 import {readProgress} from './progress.js';
-import {findRecording, readFeedback} from './queries.js';
+import {findRecording, requireAttempt} from './queries.js';
 import {UPLOAD_OPTIONS, saveRecording} from './recordings.js';
 import * as schemas from './schemas.js';
 import {attemptView, paperView} from './views.js';
+
+const SWEEP_MS = 30_000;
 
 const keyOf = ({user, params: {id, ...task}}) => ({
   userId: user.id,
@@ -19,6 +22,11 @@ export default async app => {
   const {db} = app;
   await app.content.register(examSet);
   await app.register(multipart, UPLOAD_OPTIONS);
+
+  const feedback = new FeedbackService(app);
+  // Returns the units of feedback that nobody comes back to read.
+  const sweep = setInterval(() => feedback.expire().catch(() => {}), SWEEP_MS);
+  app.addHook('preClose', async () => clearInterval(sweep));
 
   app.post(
     '/attempts',
@@ -47,7 +55,7 @@ export default async app => {
       },
     },
     async request => ({
-      feedback: await readFeedback(db, keyOf(request)),
+      feedback: await feedback.read(keyOf(request)),
       ...paperView(await readAttempt(db, keyOf(request))),
     }),
   );
@@ -97,6 +105,41 @@ export default async app => {
         throw notFound();
       }
       return reply.type(recording.type).send(recording.audio);
+    },
+  );
+
+  app.post(
+    '/ai/score',
+    {
+      // A failure returns its unit, so the quota alone would not bound the calls.
+      preHandler: app.rateLimit({
+        max: 60,
+        timeWindow: '1 minute',
+        keyGenerator: ({user}) => user.id,
+      }),
+      schema: {
+        summary: 'Ask for AI feedback on one Writing or Speaking answer',
+        body: schemas.scoreRequest,
+        response: {200: object({feedback: schemas.feedback})},
+      },
+    },
+    async ({user, body}) => ({
+      feedback: await feedback.request(user, {userId: user.id, ...body}),
+    }),
+  );
+
+  app.get(
+    '/attempts/:id/feedback',
+    {
+      schema: {
+        summary: "An attempt's AI feedback alone, to watch what is pending",
+        params: schemas.attemptParams,
+        response: {200: object({feedback: list(schemas.feedback)})},
+      },
+    },
+    async request => {
+      await requireAttempt(db, keyOf(request));
+      return {feedback: await feedback.read(keyOf(request))};
     },
   );
 

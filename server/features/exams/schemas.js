@@ -24,6 +24,8 @@ const level = nullable(count);
 export const attemptParams = object({id: uuid});
 export const taskParams = object({id: uuid, itemId: contentId});
 
+export const scoreRequest = object({attemptId: uuid, itemId: contentId});
+
 export const start = object(
   {id: uuid, exam, kind},
   {
