@@ -1,3 +1,4 @@
+import {BACKUP_FORMAT} from '../backup/format.js';
 import {CSV_HEADINGS} from './csv.js';
 import {findHeader, readHeadings} from './header.js';
 import {IMPORT_LIMITS} from './limits.js';
@@ -66,6 +67,9 @@ export const readTable = (source, options = {}) => {
     return refused('file_large');
   }
   const text = source.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
+  if (text.startsWith(`{"format":"${BACKUP_FORMAT}"`)) {
+    return refused('is_backup');
+  }
   const garbledAt = text.search(GARBLED);
   if (garbledAt >= 0) {
     return refused('not_utf8', lineBreaks(text.slice(0, garbledAt)) + 1);

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   LeaveGuard,
+  ListRow,
   Notice,
   Panel,
   Screen,
@@ -93,6 +94,13 @@ const CardFormScreen = ({navigation, route}) => {
           onPress={() => setPicking(true)}
         />
       </Panel>
+      {card && (
+        <ListRow
+          icon="clock"
+          title={t('history.title')}
+          onPress={() => navigation.navigate('CardHistory', {cardId: card.id})}
+        />
+      )}
       {card && (
         <Button
           kind="danger"

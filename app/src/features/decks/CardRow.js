@@ -1,36 +1,65 @@
+import {OFTEN_FORGOTTEN_LAPSES} from '@exam-prep/core/search';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Text, Touchable} from '../../components';
+import {Icon, Touchable} from '../../components';
 import {colors, radius, shadow, space} from '../../config/theme';
 import {formatDue} from '../../services/format';
+import CardFace from './CardFace';
 
-const CardRow = ({card, deck, onPress}) => {
+/** While cards are being selected, `selected` is true or false and the row is a checkbox. */
+const CardRow = ({
+  card,
+  deck,
+  withDeckName,
+  selected,
+  onPress,
+  onLongPress,
+}) => {
   const {t} = useTranslation();
+  const isCheckbox = selected !== undefined;
+  const notes = [
+    withDeckName && deck.name,
+    t('due.next', {when: formatDue(card.dueAt)}),
+    card.lapses >= OFTEN_FORGOTTEN_LAPSES &&
+      t('browse.lapses', {count: card.lapses}),
+  ];
   return (
-    <Touchable style={styles.row} onPress={() => onPress(card)}>
-      <Text variant="label" lang={deck.frontLang} numberOfLines={3}>
-        {card.front}
-      </Text>
-      <Text lang={deck.backLang} numberOfLines={3}>
-        {card.back}
-      </Text>
-      <Text variant="small" tone="muted">
-        {t('due.next', {when: formatDue(card.dueAt)})}
-      </Text>
+    <Touchable
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      style={[styles.row, selected && styles.selected]}
+      onPress={() => onPress(card)}
+      onLongPress={() => onLongPress(card)}>
+      {isCheckbox && (
+        <Icon
+          name={selected ? 'check-square' : 'square'}
+          tone={selected ? 'link' : 'muted'}
+        />
+      )}
+      <CardFace
+        card={card}
+        deck={deck}
+        note={notes.filter(Boolean).join(' · ')}
+      />
     </Touchable>
   );
 };
 
 const styles = StyleSheet.create({
   row: {
-    gap: 2,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg - 2,
+    paddingVertical: space.md - 2,
     borderRadius: radius.card,
+    borderWidth: 2,
+    borderColor: colors.panel,
     backgroundColor: colors.panel,
     ...shadow,
   },
+  selected: {borderColor: colors.action},
 });
 
 export default memo(CardRow);

@@ -1,0 +1,68 @@
+import {IMPORT_LIMITS, cardsToCsv} from '@exam-prep/core/import';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Panel, Select, Text, useTask} from '../../components';
+import {saveTextFile} from '../../services/files';
+import {getCollection} from '../../store/collection';
+import {useCollection} from '../../store/useCollection';
+import {DeckPicker} from '../deck-forms';
+import {fileName} from './fileName';
+
+const CsvPanel = () => {
+  const {t} = useTranslation();
+  const [deckId, setDeckId] = useState();
+  const [picking, setPicking] = useState(false);
+  const deck = useCollection(collection => collection.deck(deckId), [deckId]);
+  const count = useCollection(
+    collection => collection.cardCount(deck?.id),
+    [deck],
+  );
+  const save = useTask(() =>
+    saveTextFile(
+      fileName(deck?.name ?? 'exam prep cards', 'csv'),
+      'text/csv',
+      cardsToCsv(getCollection(), deck?.id),
+    ),
+  );
+  const pick = id => {
+    setDeckId(id);
+    setPicking(false);
+  };
+  return (
+    <Panel>
+      <Text variant="heading">{t('backup.csvTitle')}</Text>
+      <Text tone="muted">{t('backup.csvText')}</Text>
+      <Select
+        label={t('cardForm.deck')}
+        text={deck?.name ?? t('backup.allDecks')}
+        onPress={() => setPicking(true)}
+      />
+      {count > IMPORT_LIMITS.rows && (
+        <Notice kind="warning" text={t('backup.csvLarge')} />
+      )}
+      <Notice error={save.error} />
+      <Button
+        kind="plain"
+        icon="upload"
+        label={t('backup.csv')}
+        busy={save.busy}
+        onPress={save.run}
+      />
+      {picking && (
+        <DeckPicker
+          value={deck?.id}
+          onPick={pick}
+          onClose={() => setPicking(false)}>
+          <Button
+            kind="plain"
+            icon="layers"
+            label={t('backup.allDecks')}
+            onPress={() => pick(undefined)}
+          />
+        </DeckPicker>
+      )}
+    </Panel>
+  );
+};
+
+export default CsvPanel;

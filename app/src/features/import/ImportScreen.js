@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  LeaveGuard,
+  Notice,
+  Screen,
+  useLeave,
+  useTask,
+} from '../../components';
+import {commit} from '../../store/collection';
+import {showToast} from '../../store/toast';
+import DestinationPanel from './DestinationPanel';
+import Preview from './Preview';
+import SourcePanel from './SourcePanel';
+import {useDestination} from './useDestination';
+import {useImport} from './useImport';
+import {usePreview} from './usePreview';
+
+const ImportScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const draft = useImport();
+  const destination = useDestination(draft, route.params?.deckId);
+  const preview = usePreview(draft, destination.byDeck, destination.isKnown);
+  const [isLeaving, leave] = useLeave();
+  const count = preview.cards.length;
+
+  const save = useTask(async () => {
+    const changes = await commit(destination.actionFor(preview.cards));
+    const added = changes.filter(({type}) => type === 'card');
+    const deckIds = [...new Set(added.map(({record}) => record.deckId))];
+    showToast(t('import.added', {count: added.length}));
+    leave(() =>
+      deckIds.length === 1
+        ? navigation.popTo('Deck', {deckId: deckIds[0]})
+        : navigation.popTo('Tabs', {screen: 'Study'}),
+    );
+  });
+
+  return (
+    <Screen
+      title={t('study.import')}
+      footer={
+        count > 0 && (
+          <>
+            <Notice error={save.error} />
+            <Button
+              label={t('import.add', {count})}
+              busy={save.busy}
+              disabled={isLeaving || draft.isStale}
+              onPress={save.run}
+            />
+          </>
+        )
+      }>
+      <SourcePanel draft={draft} />
+      {draft.hasSource && (
+        <>
+          <DestinationPanel destination={destination} />
+          <Preview
+            draft={draft}
+            preview={preview}
+            languages={destination.deck ?? destination.fields}
+          />
+        </>
+      )}
+      <LeaveGuard when={draft.pasted.trim() !== '' && !isLeaving} />
+    </Screen>
+  );
+};
+
+export default ImportScreen;

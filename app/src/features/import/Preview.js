@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Panel, Row, Text} from '../../components';
+import {CardFace} from '../decks';
+import FirstFew from './FirstFew';
+import LayoutSheet from './LayoutSheet';
+import SkippedRows from './SkippedRows';
+
+/** The cards as they will be added, the ways to correct them, and the rows left out. */
+const Preview = ({draft, preview: {cards, skipped}, languages}) => {
+  const {t} = useTranslation();
+  const [adjusting, setAdjusting] = useState(false);
+  const isOneColumn = draft.table?.available.length === 1;
+  return (
+    <>
+      <Panel>
+        <Text variant="heading">
+          {t('import.preview', {count: cards.length})}
+        </Text>
+        {isOneColumn && <Notice kind="warning" text={t('import.oneColumn')} />}
+        {draft.table?.rows.length === 0 && !draft.isStale && (
+          <Notice kind="warning" text={t('import.noRows')} />
+        )}
+        <Row>
+          <Button
+            grow
+            kind="plain"
+            icon="repeat"
+            label={t('import.swap')}
+            onPress={() => draft.setOption({swap: !draft.options.swap})}
+          />
+          <Button
+            grow
+            kind="plain"
+            icon="sliders"
+            label={t('import.layout')}
+            onPress={() => setAdjusting(true)}
+          />
+        </Row>
+        <FirstFew items={cards}>
+          {(card, index) => (
+            <Panel key={index} inset>
+              <CardFace
+                card={card}
+                deck={card.deck ?? languages}
+                note={card.deck?.name}
+                withExample
+              />
+            </Panel>
+          )}
+        </FirstFew>
+      </Panel>
+      {skipped.length > 0 && <SkippedRows skipped={skipped} />}
+      {adjusting && (
+        <LayoutSheet
+          draft={draft}
+          cardCount={cards.length}
+          onClose={() => setAdjusting(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default Preview;

@@ -1,0 +1,2 @@
+export {default as CardImporter} from './CardImporter';
+export {default as ImportScreen} from './ImportScreen';
