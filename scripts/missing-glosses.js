@@ -4,6 +4,7 @@
 // Add "lemma<tab>pos<tab>meaning; meaning" to a file in content/glossary/fr-en/ or en-fr/.
 // Verbs are bare ("eat", "manger", "se lever") and nouns have no article. Where the snippet shows
 // that the word was misread, add its true lemma and pos: a listed reading wins over an unlisted one.
+// A name that was taken for a word gets a row with the pos "name".
 // "other" means an unknown word; a row for that spelling covers it, whatever its pos.
 import {TEXT_LANGUAGES} from '#core/words';
 import {missingGlosses, shippedTexts} from '../server/lexicon/coverage.js';

@@ -1,5 +1,6 @@
 import {tokenize, wordKey} from '#core/words';
 
+const CAPITALISED = /^\p{Lu}/u;
 const SENTENCE_MARK = /[.!?…:«“"—\n]/;
 
 // Punctuation and figures between two words take part as words of their own.
@@ -29,8 +30,9 @@ const stepsOf = (text, lang, readingsOf) => {
       start: token.start,
       key: wordKey(token.text),
       opensSentence: steps.length === 0 || SENTENCE_MARK.test(before),
-      capitalised: /^\p{Lu}/u.test(token.text),
+      capitalised: CAPITALISED.test(token.text),
       attached: /^-(t-)?$/.test(before),
+ inTitle: [-1, 1].some(side => tokens[index + side]?.text === ' ' && CAPITALISED.test(tokens[index + 2 * side]?.text ?? '')),
     };
     steps.push({word, readings: readingsOf(word)});
   });

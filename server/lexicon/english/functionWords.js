@@ -66,7 +66,7 @@ export const FUNCTION_WORDS = functionWordTable([
     `not never very too also so then there here now just only even still yet already always often
     again ever up down out off away else more most yes please`,
   ],
-  ['adverb', 'ADV', 'no much', 2],
+  ['adverb', 'ADV', 'no much either', 2],
 ]);
 
 const NUMBER =

@@ -1,6 +1,7 @@
 import {createRequire} from 'node:module';
+import {listedSpelling} from '../meanings/wordLists.js';
 import {FUNCTION_WORDS, isNumberWord} from './functionWords.js';
-import {sensesOf} from './wordnet.js';
+import {isOrdinaryWord, sensesOf} from './wordnet.js';
 
 const require = createRequire(import.meta.url);
 
@@ -72,6 +73,21 @@ const openReadings = (key, isCommon) =>
     }),
   );
 
+// A capital in mid-sentence marks a name ("Bill"), unless the word always has one ("Monday")
+// or stands in a title ("Community Centre").
+const nameCost = ({text, opensSentence, inTitle}, open, isCommon) => {
+  if (isCommon(text, 'name')) {
+    return 1;
+  }
+  const listed = open.filter(({lemma, pos}) => isCommon(lemma, pos));
+  const isOrdinary = ({lemma, pos}) => isOrdinaryWord(lemma, pos);
+  if (opensSentence) {
+    return listed.length > 0 || open.some(isOrdinary) ? 9 : 4;
+  }
+  const isCapitalWord = ({lemma, pos}) => listedSpelling('en', lemma, pos) !== lemma;
+  return listed.some(each => inTitle || isCapitalWord(each)) ? 8 : 0;
+};
+
 /** (word, isCommon(lemma, pos)) → every way to read it: [{lemma, pos, role, cost}]. */
 export const englishReadings = (word, isCommon) => {
   const {text, key, capitalised, opensSentence} = word;
@@ -89,7 +105,7 @@ export const englishReadings = (word, isCommon) => {
     }));
   }
 
-  // WordNet also reads "in" as inch and "was" as a plural of Washington's code.
+  // WordNet would also read "in" as inch and "it" as information technology.
   const open = openReadings(key, isCommon)
     .filter(({lemma, pos}) => closed.length === 0 || isCommon(lemma, pos))
     .map(reading => ({
@@ -102,8 +118,7 @@ export const englishReadings = (word, isCommon) => {
     !/^i('|$)/.test(key) &&
     (closed.length === 0 || !opensSentence)
   ) {
-    const isWord = open.some(({lemma, pos}) => isCommon(lemma, pos));
-    const cost = opensSentence ? (isWord ? 9 : 5.5) : isWord ? 7 : 1;
+    const cost = nameCost(word, open, isCommon);
     readings.push({lemma: text, pos: 'name', role: 'NAME', cost});
   }
   return readings.length > 0

@@ -26,18 +26,25 @@ export const sensesOf = (lemma, pos) =>
       uses: Number(uses),
     }));
 
-const glossAt = (pos, offset) => {
+const synsetAt = (pos, offset) => {
   const file = openSync(join(wordnet.path, `data.${DATA_FILES[pos]}`));
   try {
     readSync(file, line, {position: offset});
   } finally {
     closeSync(file);
   }
-  const gloss = line.toString(
-    'utf8',
-    line.indexOf('| ') + 2,
-    line.indexOf('\n'),
+  const [spellings, gloss] = line.toString('utf8', 0, line.indexOf('\n')).split('| ');
+  return {spellings, gloss};
+};
+
+/** (lemma, pos) → whether some sense of it is written without a capital. */
+export const isOrdinaryWord = (lemma, pos) =>
+  sensesOf(lemma, pos).some(({offset}) =>
+    synsetAt(pos, offset).spellings.includes(` ${lemma}`),
   );
+
+const definitionAt = (pos, offset) => {
+  const {gloss} = synsetAt(pos, offset);
   const example = /"([^"]+)"/.exec(gloss)?.[1];
   return {
     text: gloss.split(/[;:] "/)[0].trim(),
@@ -49,4 +56,4 @@ const glossAt = (pos, offset) => {
 export const definitionsOf = (lemma, pos) =>
   sensesOf(lemma.toLowerCase(), pos)
     .slice(0, 3)
-    .map(({offset}) => glossAt(pos, offset));
+    .map(({offset}) => definitionAt(pos, offset));

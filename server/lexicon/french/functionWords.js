@@ -77,7 +77,7 @@ export const FUNCTION_WORDS = functionWordTable([
     'preposition',
     'PREP',
     `de:de,d' à pour par sans dans sur sous avec chez vers entre contre depuis pendant avant après
-    devant derrière selon parmi malgré dès jusque:jusque,jusqu' durant envers sauf voici voilà afin`,
+    devant derrière selon parmi malgré dès jusque:jusque,jusqu' durant envers sauf voici voilà afin quant`,
   ],
   ['preposition', 'EN', 'en'],
 ]);
