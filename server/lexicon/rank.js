@@ -32,7 +32,11 @@ const stepsOf = (text, lang, readingsOf) => {
       opensSentence: steps.length === 0 || SENTENCE_MARK.test(before),
       capitalised: CAPITALISED.test(token.text),
       attached: /^-(t-)?$/.test(before),
- inTitle: [-1, 1].some(side => tokens[index + side]?.text === ' ' && CAPITALISED.test(tokens[index + 2 * side]?.text ?? '')),
+      inTitle: [-1, 1].some(
+        side =>
+          tokens[index + side]?.text === ' ' &&
+          CAPITALISED.test(tokens[index + 2 * side]?.text ?? ''),
+      ),
     };
     steps.push({word, readings: readingsOf(word)});
   });

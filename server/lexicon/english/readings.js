@@ -84,7 +84,8 @@ const nameCost = ({text, opensSentence, inTitle}, open, isCommon) => {
   if (opensSentence) {
     return listed.length > 0 || open.some(isOrdinary) ? 9 : 4;
   }
-  const isCapitalWord = ({lemma, pos}) => listedSpelling('en', lemma, pos) !== lemma;
+  const isCapitalWord = ({lemma, pos}) =>
+    listedSpelling('en', lemma, pos) !== lemma;
   return listed.some(each => inTitle || isCapitalWord(each)) ? 8 : 0;
 };
 

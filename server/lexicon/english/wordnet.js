@@ -33,7 +33,9 @@ const synsetAt = (pos, offset) => {
   } finally {
     closeSync(file);
   }
-  const [spellings, gloss] = line.toString('utf8', 0, line.indexOf('\n')).split('| ');
+  const [spellings, gloss] = line
+    .toString('utf8', 0, line.indexOf('\n'))
+    .split('| ');
   return {spellings, gloss};
 };
 
