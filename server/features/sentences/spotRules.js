@@ -100,7 +100,7 @@ const SIGNS = {
   'question-words': unless(written(/^[^?]*$/), opensWithQuestionWord),
   intonation: unless(
     either(estCeQue, inversion, opensWithQuestionWord),
-    written(/\?/),
+    written(/\p{L}\s?\?/u),
   ),
   'object-pronouns': ({tokens}) =>
     tokens.some(

@@ -1,0 +1,40 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Row, Text} from '../../components';
+import {colors, space} from '../../config/theme';
+import {dictionaryForm} from './dictionaryForm';
+
+const WordRow = ({token}) => {
+  const {t} = useTranslation();
+  const {surface, pos, gender, tense, meaning} = token;
+  const facts = [
+    t(`lookup.pos.${pos}`),
+    gender && t(`lookup.gender.${gender}`),
+    tense && t(`lookup.tenses.${tense}`),
+  ];
+  return (
+    <View testID="sentence-word" style={styles.word}>
+      <Row style={styles.line}>
+        <Text variant="label" tone="link" lang="fr">
+          {surface}
+        </Text>
+        <Text lang="en">{meaning}</Text>
+      </Row>
+      <Row style={styles.line}>
+        <Text variant="small" lang="fr">
+          {dictionaryForm(token)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {facts.filter(Boolean).join(t('sentences.comma') + ' ')}
+        </Text>
+      </Row>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  word: {paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.line},
+  line: {rowGap: 0, columnGap: space.md},
+});
+
+export default WordRow;

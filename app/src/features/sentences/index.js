@@ -1,0 +1,2 @@
+export {default as SentencePracticeScreen} from './SentencePracticeScreen';
+export {default as SentencesScreen} from './SentencesScreen';
