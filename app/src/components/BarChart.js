@@ -50,7 +50,7 @@ const BarChart = ({
               style={[
                 styles.bar,
                 {
-                  backgroundColor: color,
+                  backgroundColor: place === index ? colors.text : color,
                   height: Math.ceil(((point.value ?? 0) / top) * HEIGHT),
                 },
               ]}

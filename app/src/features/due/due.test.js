@@ -3,6 +3,8 @@ import {act} from '@testing-library/react-native';
 import {addDeck, openApp, press, screen, type} from '../../../testing';
 import {syncNow} from '../../store/sync';
 
+afterEach(() => act(syncNow));
+
 const planSpread = async () => {
   await openApp();
   await addDeck(Array.from({length: 60}, (_, n) => [`mot ${n}`, 'word']));

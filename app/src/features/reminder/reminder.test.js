@@ -21,6 +21,8 @@ beforeEach(() => {
   );
 });
 
+afterEach(() => act(syncNow));
+
 const expectScheduled = (...reminders) =>
   waitFor(() => expect([...scheduled.values()]).toMatchObject(reminders));
 

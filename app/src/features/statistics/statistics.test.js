@@ -1,4 +1,6 @@
+import {act} from '@testing-library/react-native';
 import {addDeck, openApp, openTab, press, screen} from '../../../testing';
+import {syncNow} from '../../store/sync';
 
 test('a rating shows in the charts at once', async () => {
   await openApp();
@@ -14,4 +16,5 @@ test('a rating shows in the charts at once', async () => {
   expect(
     screen.getByLabelText(/^Next 30 days\. [^,]*: 0, [^,]*: 1,/),
   ).toBeOnTheScreen();
+  await act(syncNow);
 });

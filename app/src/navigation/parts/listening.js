@@ -1,2 +1,6 @@
+import {PlayerScreen} from '../../features/player';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  {name: 'Player', path: 'player', component: PlayerScreen},
+];

@@ -1,0 +1,4 @@
+import {requireOptionalNativeModule} from 'expo';
+
+/** The Kotlin module in modules/floating-card. It is null on iOS and in Expo Go. */
+export const overlayModule = requireOptionalNativeModule('FloatingCard');
