@@ -31,8 +31,12 @@ for (const {name, settings, viewport} of LOOKS) {
     await push(
       learner,
       'reviews',
-      ['again', 'good'].map(rating =>
-        reviewRecord({...cards[0], lapses: 3}, rating),
+      ['again', 'good'].map((rating, turn) =>
+        reviewRecord(
+          {...cards[0], lapses: 3},
+          rating,
+          Date.now() - 5000 + turn,
+        ),
       ),
     );
     await page.setViewportSize(viewport);
@@ -55,7 +59,7 @@ for (const {name, settings, viewport} of LOOKS) {
 
     await open('browse');
     await press(page, t('browse.select'));
-    await page.getByRole('checkbox').first().click();
+    await page.getByRole('checkbox', {name: /^le déménagement/}).click();
     await look('browse-selecting');
     await press(page, t('common.delete'));
     await field(page, t('common.search')).fill('zzz');

@@ -9,7 +9,9 @@ export const reviewsByCard = reviews => {
     }
   }
   byCard.forEach(own =>
-    own.sort((a, b) => (a.reviewedAt < b.reviewedAt ? -1 : 1)),
+    own.sort((a, b) =>
+      a.reviewedAt < b.reviewedAt ? -1 : Number(a.reviewedAt > b.reviewedAt),
+    ),
   );
   return byCard;
 };

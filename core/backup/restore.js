@@ -21,7 +21,7 @@ class Restoration {
   constructor(backup, history, skew, {collection, now, newId}) {
     Object.assign(this, {backup, skew, collection, newId});
     this.now = toIso(now);
-    this.savedAt = earlier(backup.createdAt, this.now);
+    this.savedAt = earlier(backup.createdAt, toIso(now.getTime() - skew));
     this.reviews = reviewsByCard(history);
     this.reviewIds = new Set(history.map(review => review.id));
     this.position = Math.max(now.getTime() * 1000, collection.lastPosition);
@@ -82,7 +82,12 @@ class Restoration {
         this.edit('deck', {...fields, restore: true}, null);
         this.revivedDecks.add(id);
       } else {
-        this.create('deck', fields, saved, earlier(saved.createdAt, this.now));
+        this.create(
+          'deck',
+          fields,
+          saved,
+          earlier(saved.createdAt, this.savedAt),
+        );
       }
       return id;
     });
@@ -119,7 +124,7 @@ class Restoration {
       return fronts.get(key);
     }
     if (own) {
-      // A restore leaves the deck as it is, and a merged card returns only by an edit.
+      // Undoing a deletion moves nothing, so an edit first puts the card in a deck that exists.
       this.edit('card', fields, own.textId);
       this.edit('card', {...fields, restore: true}, null);
     } else {

@@ -64,6 +64,11 @@ describe('text that only looks like structure', () => {
     ['voler,to fly, to steal\nchat,cat', ['voler', 'to fly, to steal']],
     ['Bonjour, Monsieur|Hello, Sir', ['Bonjour, Monsieur', 'Hello, Sir']],
     ['"a;b","c;d"', ['a;b', 'c;d']],
+    ['"a|b","c\td"', ['a|b', 'c\td']],
+    [
+      'Word,Meaning\nvoler,fly|steal\nlouer,rent|praise',
+      ['voler', 'fly|steal'],
+    ],
     ['French\tfrançais', ['French', 'français']],
     ['word\tmot', ['word', 'mot']],
     ['#1\tnuméro un', ['#1', 'numéro un']],

@@ -1,20 +1,5 @@
 import Papa from 'papaparse';
 
-// Tabs and pipes hardly occur in a sentence. The last few are how people type a list by hand.
-const UNLIKE_PROSE = ['\t', '|'];
-const SEPARATORS = [
-  ...UNLIKE_PROSE,
-  ';',
-  ',',
-  ' - ',
-  ' – ',
-  ' — ',
-  '=',
-  ':',
-  '؛',
-  '،',
-];
-const SAMPLE_CHARACTERS = 30_000;
 const MAX_LINES = 500_000;
 
 /** (text) → how many line breaks it holds. */
@@ -76,35 +61,4 @@ export const splitRows = (text, separator, rowSeparator) => {
     line += cells.reduce((sum, cell) => sum + lineBreaks(cell), between);
   }
   return rows;
-};
-
-/** A separator scores for each row that it splits, more when evenly and with no space after it. */
-const fitOf = (sample, separator, rowSeparator) => {
-  const rows = splitRows(sample, separator, rowSeparator).filter(
-    ({cells}) => filledCount(cells) > 1,
-  );
-  if (UNLIKE_PROSE.includes(separator)) {
-    return rows.length * 4;
-  }
-  const width = usualWidth(rows);
-  const isTight = cell => /^\S/.test(cell);
-  return rows.reduce(
-    (sum, {cells}) =>
-      sum +
-      1 +
-      Number(cells.length === width) +
-      Number(/^[,;]$/.test(separator) && cells.slice(1).some(isTight)) +
-      Number(separator.startsWith(' ')) / 2 -
-      // Half of a quoted cell: the split fell inside it.
-      Number(cells.some(cell => /^"|"$/.test(cell))) / 2,
-    0,
-  );
-};
-
-/** (text, rowSeparator?) → the separator that fits its first rows best. */
-export const guessSeparator = (text, rowSeparator) => {
-  const sample = text.trimStart().slice(0, SAMPLE_CHARACTERS);
-  const present = SEPARATORS.filter(separator => sample.includes(separator));
-  const fits = present.map(separator => fitOf(sample, separator, rowSeparator));
-  return present[fits.indexOf(Math.max(...fits))] ?? '\t';
 };

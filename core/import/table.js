@@ -4,13 +4,8 @@ import {findHeader, readHeadings} from './header.js';
 import {IMPORT_LIMITS} from './limits.js';
 import {hasMarkup} from './markup.js';
 import {readPreamble} from './preamble.js';
-import {
-  filledCount,
-  guessSeparator,
-  lineBreaks,
-  splitRows,
-  usualWidth,
-} from './rows.js';
+import {filledCount, lineBreaks, splitRows, usualWidth} from './rows.js';
+import {guessSeparator} from './separator.js';
 
 const MAX_COLUMNS = 100;
 const GARBLED = /[\0\ufffd]/;

@@ -4,7 +4,6 @@ import {CardIndex} from './CardIndex.js';
 export const OFTEN_FORGOTTEN_LAPSES = 3;
 
 const FILTERS = {
-  all: cards => cards,
   due: (cards, {due}) => cards.filter(card => isDue(card, due.dayEnd)),
   new: cards => cards.filter(card => card.state === 'new'),
   forgotten: cards =>
@@ -26,5 +25,7 @@ export const cardIndexOf = collection => {
 };
 
 /** (collection, {deckId?, query?, filter?: one of CARD_FILTERS}) → cards, in the order to show them. */
-export const findCards = (collection, {deckId, query = '', filter = 'all'}) =>
-  FILTERS[filter](cardIndexOf(collection).search(deckId, query), collection);
+export const findCards = (collection, {deckId, query = '', filter}) => {
+  const cards = cardIndexOf(collection).search(deckId, query);
+  return filter ? FILTERS[filter](cards, collection) : cards;
+};

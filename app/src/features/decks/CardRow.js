@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Icon, Touchable} from '../../components';
 import {colors, radius, shadow, space} from '../../config/theme';
 import {formatDue} from '../../services/format';
+import {useTextScale} from '../../store/settings';
 import CardFace from './CardFace';
 
 /** While cards are being selected, `selected` is true or false and the row is a checkbox. */
@@ -17,6 +18,7 @@ const CardRow = ({
   onLongPress,
 }) => {
   const {t} = useTranslation();
+  const isLarge = useTextScale() >= 1.5;
   const isCheckbox = selected !== undefined;
   const notes = [
     withDeckName && deck.name,
@@ -28,7 +30,11 @@ const CardRow = ({
     <Touchable
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={selected}
-      style={[styles.row, selected && styles.selected]}
+      style={[
+        styles.row,
+        !isLarge && styles.beside,
+        selected && styles.selected,
+      ]}
       onPress={() => onPress(card)}
       onLongPress={() => onLongPress(card)}>
       {isCheckbox && (
@@ -48,9 +54,6 @@ const CardRow = ({
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
     paddingHorizontal: space.lg - 2,
     paddingVertical: space.md - 2,
     borderRadius: radius.card,
@@ -59,6 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
     ...shadow,
   },
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   selected: {borderColor: colors.action},
 });
 

@@ -74,6 +74,8 @@ const DeckScreen = ({navigation, route}) => {
   );
   return (
     <CardListScreen
+      // Starts the list again from its top, where the search box is.
+      key={String(isSearching)}
       title={deck.name}
       titleLang={deck.frontLang}
       actions={

@@ -1,6 +1,6 @@
 import {CARD_FILTERS} from '@exam-prep/core/search';
 import {useTranslation} from 'react-i18next';
-import {Choice, Field} from '../../components';
+import {Chip, Field, Row} from '../../components';
 
 const SearchControls = ({search}) => {
   const {t} = useTranslation();
@@ -18,16 +18,19 @@ const SearchControls = ({search}) => {
         value={search.query}
         onChangeText={search.setQuery}
       />
-      <Choice
-        hideLabel
-        label={t('browse.show')}
-        options={CARD_FILTERS.map(value => ({
-          value,
-          label: t(`browse.filter.${value}`),
-        }))}
-        value={search.filter}
-        onChange={search.setFilter}
-      />
+      <Row role="group" aria-label={t('browse.show')}>
+        {CARD_FILTERS.map(filter => (
+          <Chip
+            key={filter}
+            role="checkbox"
+            label={t(`browse.filter.${filter}`)}
+            selected={search.filter === filter}
+            onPress={() =>
+              search.setFilter(search.filter === filter ? null : filter)
+            }
+          />
+        ))}
+      </Row>
     </>
   );
 };

@@ -42,7 +42,7 @@ const usePreparedIndex = (deckId, isOpen) => {
 /** (deckId | undefined, whether the search is on show) → the `cards` that match, and its controls. */
 export const useCardSearch = (deckId, isOpen) => {
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState('all');
+  const [filter, setFilter] = useState(null);
   const wanted = useDeferredValue(query).trim();
   const isWaiting = !usePreparedIndex(deckId, isOpen) && wanted !== '';
   const cards = useCollection(
@@ -54,7 +54,7 @@ export const useCardSearch = (deckId, isOpen) => {
   );
   const clear = () => {
     setQuery('');
-    setFilter('all');
+    setFilter(null);
   };
   return {cards, isWaiting, query, setQuery, filter, setFilter, clear};
 };

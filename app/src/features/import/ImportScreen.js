@@ -4,6 +4,7 @@ import {
   LeaveGuard,
   Notice,
   Screen,
+  Text,
   useLeave,
   useTask,
 } from '../../components';
@@ -40,13 +41,18 @@ const ImportScreen = ({navigation, route}) => {
     <Screen
       title={t('study.import')}
       footer={
-        count > 0 && (
+        draft.hasSource && (
           <>
             <Notice error={save.error} />
+            {preview.skipped.length > 0 && (
+              <Text center variant="small" tone="muted">
+                {t('import.skippedBelow', {count: preview.skipped.length})}
+              </Text>
+            )}
             <Button
               label={t('import.add', {count})}
               busy={save.busy}
-              disabled={isLeaving || draft.isStale}
+              disabled={count === 0 || isLeaving || draft.isStale}
               onPress={save.run}
             />
           </>
@@ -55,7 +61,7 @@ const ImportScreen = ({navigation, route}) => {
       <SourcePanel draft={draft} />
       {draft.hasSource && (
         <>
-          <DestinationPanel destination={destination} />
+          {draft.table && <DestinationPanel destination={destination} />}
           <Preview
             draft={draft}
             preview={preview}

@@ -1,0 +1,91 @@
+import {act} from '@testing-library/react-native';
+import {getDocumentAsync} from 'expo-document-picker';
+import {File} from 'expo-file-system';
+import {shareAsync} from 'expo-sharing';
+import {addDeck, openApp, openTab, press, screen, type} from '../../../testing';
+import {getCollection} from '../../store/collection';
+import {syncNow} from '../../store/sync';
+
+jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
+jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+jest.mock('expo-file-system', () => {
+  const texts = new Map();
+  return {
+    Paths: {cache: 'file:///cache'},
+    File: class {
+      constructor(...parts) {
+        this.uri = parts.join('/');
+      }
+      create() {
+        texts.set(this.uri, '');
+      }
+      write(text) {
+        texts.set(this.uri, text);
+      }
+      async text() {
+        return texts.get(this.uri);
+      }
+    },
+  };
+});
+
+const willPick = uri =>
+  getDocumentAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{uri, name: uri.split('/').at(-1), size: 100}],
+  });
+
+const fronts = () =>
+  getCollection()
+    .cards()
+    .map(card => card.front);
+
+test('a chosen file becomes a deck, whose cards can be searched', async () => {
+  await openApp();
+  await openTab('Study');
+  await press('Import');
+  getDocumentAsync.mockResolvedValueOnce({canceled: true, assets: null});
+  await press('Choose a file');
+  new File('file:///Seasons.csv').write(
+    'Français;Persan\nété;تابستان\nhiver;زمستان\nautomne',
+  );
+  willPick('file:///Seasons.csv');
+  await press('Choose a file');
+  await screen.findByText('Line 4: The back is empty.');
+  await press('Add 2 cards');
+
+  await press('Search this deck');
+  await type('Search', 'ete');
+  await screen.findByText('1 card');
+  await press(/^été/);
+  await press('Review history');
+  await screen.findByText('Not reviewed yet');
+  expect(getCollection().decks()).toMatchObject([
+    {name: 'Seasons', frontLang: 'fr', backLang: 'fa'},
+  ]);
+});
+
+test('a backup goes to the share sheet, and restores on a new phone', async () => {
+  await openApp();
+  await addDeck([
+    ['pain', 'bread'],
+    ['eau', 'water'],
+  ]);
+  await press('Settings');
+  await press('Export and backup');
+  await press('Save a backup');
+  await screen.findByRole('button', {name: 'Save a backup', disabled: false});
+  const [uri, {mimeType}] = shareAsync.mock.lastCall;
+  expect(mimeType).toBe('application/json');
+  screen.unmount();
+
+  await openApp();
+  await press('Settings');
+  await press('Export and backup');
+  willPick(uri);
+  await press('Choose a backup');
+  await press('Restore');
+  await screen.findByText('The backup is restored.');
+  await act(syncNow);
+  expect(fronts()).toEqual(['pain', 'eau']);
+});
