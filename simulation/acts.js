@@ -53,10 +53,13 @@ export const ACTS = {
   ),
   deleteDeck: onDeck(id => actions.deleteDeck(id)),
   add: onDeck((id, learner) => actions.addCard(id, text(learner))),
-  import: onDeck((id, learner) =>
+  import: onDeck((id, {unique}) =>
     actions.addCards(
       id,
-      Array.from({length: IMPORT_SIZE}, () => text(learner)),
+      Array.from({length: IMPORT_SIZE}, () => ({
+        front: unique('word'),
+        back: unique('meaning'),
+      })),
     ),
   ),
   editBack: onCard((id, {unique}) =>

@@ -7,6 +7,7 @@ import {
 import {newSchedule, schedule, scheduleOf} from '../cards/schedule.js';
 import {frontKey} from '../text.js';
 import {toIso} from '../time.js';
+import {timeOrderedId} from './ids.js';
 
 // What a learner can do to a collection. Each action is a function of
 // {collection, now: Date, newId()} that gives the changes to store, or throws a Refusal.
@@ -66,7 +67,7 @@ const editCardTo = (context, card, fields) =>
 const logged = ({now, newId}, type, card, fields) => ({
   type,
   record: {
-    id: newId(),
+    id: timeOrderedId(now, newId()),
     cardId: card.id,
     reviewedAt: toIso(now),
     after: card.scheduleId,

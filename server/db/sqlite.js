@@ -55,5 +55,8 @@ export const sqliteDialect = async settings => {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('temp_store = MEMORY');
+  // A large batch alone fills the default of 1,000 pages, and each would wait for the disk twice.
+  database.pragma('wal_autocheckpoint = 8000');
+  database.pragma('cache_size = -32000');
   return new Dialect({database: keepingStatements(database)});
 };

@@ -33,6 +33,8 @@ export const up = async db => {
     .addColumn('example', 'text')
     .addColumn('position', 'bigint', required)
     .addColumn('mergedInto', 'text')
+    .addColumn('joins', 'text')
+    .addColumn('lastEntryId', 'text')
     .addColumn('dueAt', 'text', required)
     .addColumn('intervalDays', 'double precision', required)
     .addColumn('ease', 'double precision', required)
@@ -45,9 +47,12 @@ export const up = async db => {
     .execute();
 
   // Ratings, and with no rating, resets and spreads. The latest that stands gives the schedule.
+  // A card's entries are chained from its `lastEntryId`: an index by card would have a page
+  // rewritten for every review in a batch.
   await keyedTable(db, 'reviews')
     .addColumn('seq', 'bigint', required)
     .addColumn('cardId', 'text', required)
+    .addColumn('previousId', 'text')
     .addColumn('rating', 'text')
     .addColumn('reviewedAt', 'text', required)
     .addColumn('prevInterval', 'double precision', required)
@@ -61,6 +66,7 @@ export const up = async db => {
   // A receipt for each deck or card change, so that one sent twice is applied once.
   await keyedTable(db, 'edits')
     .addColumn('order', 'bigint', required)
+    .addColumn('joinsSeen', 'integer', required)
     .execute();
 
   // The last change number of each saved batch. A device that knows one which is not here has
@@ -75,5 +81,4 @@ export const up = async db => {
   await index('cardsBySeq', 'cards', 'seq');
   await index('cardsByFront', 'cards', 'frontKey');
   await index('reviewsBySeq', 'reviews', 'seq');
-  await index('reviewsByCard', 'reviews', 'cardId');
 };

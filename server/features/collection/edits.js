@@ -1,5 +1,9 @@
+import {joinMeanings} from '#core';
 import {isLater, isRemoval, nextDeletedAt, placeAct} from '#core/sync';
 import {sha256} from '../../hash.js';
+
+/** The {back, example} of each twin that a card has taken in, in order. */
+const joinsOf = row => (row?.joins ? JSON.parse(row.joins) : []);
 
 /** The rules that deck and card changes share: applied once, last write wins, deletion stays. */
 export class Edits {
@@ -22,32 +26,56 @@ export class Edits {
     return this.receipts.has(record.changeId);
   }
 
-  note(id, order) {
-    const receipt = {userId: this.batch.userId, id, order};
+  note(id, order, joinsSeen) {
+    const receipt = {userId: this.batch.userId, id, order, joinsSeen};
     this.receipts.set(id, receipt);
     this.batch.changed.edits.add(receipt);
     return receipt;
   }
 
-  /** Makes the text of `kept`, now joined with that of `added`, a version after both. */
-  join(kept, added) {
-    const {id, order} = this.note(
-      sha256(`${kept.textId} ${added.textId}`),
-      Math.max(kept.textOrder, added.textOrder),
+  /** Adds meanings to a card as a new version of its text, which takes the old one's place in time. */
+  join(card, meanings) {
+    meanings.forEach(meaning =>
+      Object.assign(card, joinMeanings(card, meaning)),
     );
-    const updatedAt = [kept.updatedAt, added.updatedAt].sort().at(-1);
-    Object.assign(kept, {textId: id, textOrder: order, updatedAt});
+    const count = joinsOf(card).length;
+    card.textId = this.note(
+      sha256(`${card.textId} ${count}`),
+      card.textOrder,
+      count,
+    ).id;
+    this.batch.touch('cards', card);
+  }
+
+  /** Gives `kept` the meaning of its twin. */
+  takeIn(kept, {back, example}) {
+    const joined = joinMeanings(kept, {back, example});
+    if (joined.back !== kept.back || joined.example !== kept.example) {
+      kept.joins = JSON.stringify([...joinsOf(kept), {back, example}]);
+      this.join(kept, [{back, example}]);
+    }
+  }
+
+  /** An edit cannot have meant to remove a meaning that its device had not seen. */
+  keepUnseenMeanings(card) {
+    const unseen = joinsOf(card).slice(
+      this.receipts.get(card.textId).joinsSeen,
+    );
+    if (unseen.length > 0) {
+      this.join(card, unseen);
+    }
   }
 
   /** Gives `row` with the change, or a new row with `initial(placed)` when there is none. */
   apply(row, record, fields, initial) {
     const {batch} = this;
-    const placed = placeAct(
-      record.updatedAt,
-      batch.clock,
-      this.receipts.get(record.after)?.order,
+    const base = this.receipts.get(record.after);
+    const placed = placeAct(record.updatedAt, batch.clock, base?.order);
+    const receipt = this.note(
+      record.changeId,
+      placed.order,
+      base?.joinsSeen ?? joinsOf(row).length,
     );
-    const receipt = this.note(record.changeId, placed.order);
 
     const version = {
       ...fields,

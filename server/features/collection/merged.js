@@ -1,5 +1,4 @@
-import {joinMeanings} from '#core';
-import {rebuildSchedules} from './schedules.js';
+import {addEntry, rebuildSchedules} from './schedules.js';
 
 // Two cards with one front in one deck become one. The other stays as a pointer, `mergedInto`,
 // so that whatever a device still sends for it finds its way.
@@ -30,13 +29,6 @@ export const survivorOf = (cards, card) => {
   return survivor;
 };
 
-/** Gives `kept` the meanings of `added` too. */
-export const joinText = (edits, kept, added) => {
-  Object.assign(kept, joinMeanings(kept, added));
-  edits.join(kept, added);
-  edits.batch.touch('cards', kept);
-};
-
 /**
  * Merges each of the `arrivals`, the cards that are newly in their place, into the card that holds
  * that place. `cards` has every card that the batch has loaded. Gives those that were merged.
@@ -58,7 +50,7 @@ export const mergeArrivals = async (edits, cards, arrivals) => {
     const twin = holders.get(placeOf(card));
     if (twin) {
       card.mergedInto = twin.id;
-      joinText(edits, twin, card);
+      edits.takeIn(twin, card);
       twins.set(card.id, twin);
     } else {
       holders.set(placeOf(card), card);
@@ -66,14 +58,10 @@ export const mergeArrivals = async (edits, cards, arrivals) => {
   }
 
   const merged = [...arrivals].filter(card => card.mergedInto);
-  for (const review of await batch.rows.where(
-    'reviews',
-    'cardId',
-    twins.keys(),
-  )) {
-    review.cardId = twins.get(review.cardId).id;
-    batch.touch('reviews', review);
+  for (const entry of await batch.rows.entriesOf(merged)) {
+    addEntry(batch, twins.get(entry.cardId), entry);
   }
+  merged.forEach(card => (card.lastEntryId = null));
   await rebuildSchedules(batch, [...new Set([...twins.values(), ...merged])]);
   return merged;
 };

@@ -87,6 +87,33 @@ export class Rows {
     );
   }
 
+  /** (cards) → every entry of their logs. */
+  async entriesOf(cards) {
+    const lastIds = cards.map(card => card.lastEntryId).filter(Boolean);
+    if (lastIds.length === 0) {
+      return [];
+    }
+    return this.db
+      .withRecursive('chain', db =>
+        db
+          .selectFrom('reviews')
+          .selectAll()
+          .where('userId', '=', this.userId)
+          .where('id', 'in', lastIds)
+          .unionAll(
+            db
+              .selectFrom('chain')
+              .crossJoin('reviews')
+              .selectAll('reviews')
+              .whereRef('reviews.userId', '=', 'chain.userId')
+              .whereRef('reviews.id', '=', 'chain.previousId'),
+          ),
+      )
+      .selectFrom('chain')
+      .selectAll()
+      .execute();
+  }
+
   save(table, rows, only) {
     return upsertRows(this.db, table, ['userId', 'id'], rows, only);
   }

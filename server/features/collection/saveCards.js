@@ -5,7 +5,6 @@ import {Tally} from './Tally.js';
 import {Edits} from './edits.js';
 import {
   isLive,
-  joinText,
   loadCards,
   mergeArrivals,
   placeOf,
@@ -42,14 +41,20 @@ const applyRecord = (edits, cards, record) => {
   const card = edits.apply(old, record, textOf(record), ({at, clockShift}) => ({
     position: record.position ?? batch.nextSeq(),
     mergedInto: null,
+    joins: null,
+    lastEntryId: null,
     ...unreviewed(at, clockShift),
   }));
   cards.set(card.id, card);
   batch.touch('cards', card);
+  if (card.textId !== record.changeId) {
+    return card;
+  }
+  edits.keepUnseenMeanings(card);
   // An edit made before its device heard of a merge: a new front or deck parts the cards again.
-  if (card.mergedInto && card.textId === record.changeId) {
+  if (card.mergedInto) {
     if (placeOf(card) === oldPlace) {
-      joinText(edits, survivorOf(cards, card), card);
+      edits.takeIn(survivorOf(cards, card), card);
     } else {
       card.mergedInto = null;
     }

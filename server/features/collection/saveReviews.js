@@ -1,7 +1,20 @@
 import {toIso} from '#core';
 import {justAfter, placeAct} from '#core/sync';
 import {loadCards, survivorOf} from './merged.js';
-import {offerSchedule, rebuildSchedules} from './schedules.js';
+import {addEntry, offerSchedule, rebuildSchedules} from './schedules.js';
+
+/** Log entry id → its order, for those that the records were made on. Most are a card's latest. */
+const baseOrders = async (rows, records, cards) => {
+  const orders = new Map();
+  cards.forEach(card => orders.set(card.scheduleId, card.scheduleOrder));
+  const older = records
+    .map(record => record.after)
+    .filter(id => !orders.has(id));
+  for (const entry of await rows.where('reviews', 'id', older)) {
+    orders.set(entry.id, entry.order);
+  }
+  return orders;
+};
 
 const logEntry = (batch, record, card, baseOrder) => {
   const {at, order, clockShift} = placeAct(
@@ -17,6 +30,7 @@ const logEntry = (batch, record, card, baseOrder) => {
     userId: batch.userId,
     id: record.id,
     cardId: card.id,
+    previousId: null,
     rating: record.rating ?? null,
     reviewedAt: at,
     prevInterval: record.prevInterval ?? card.intervalDays,
@@ -32,14 +46,16 @@ const logEntry = (batch, record, card, baseOrder) => {
 
 /** (batch, review or reschedule records). Each is logged once; `undone` takes one back. */
 export const saveReviews = async (batch, records) => {
-  const log = await batch.rows.byId(
+  const {rows} = batch;
+  const log = await rows.byId(
     'reviews',
-    records.flatMap(record => [record.id, record.after]),
+    records.map(record => record.id),
   );
   const cards = await loadCards(
-    batch.rows,
+    rows,
     records.map(record => log.get(record.id)?.cardId ?? record.cardId),
   );
+  const orders = await baseOrders(rows, records, cards);
   const outdated = new Set();
 
   for (const record of records) {
@@ -55,12 +71,11 @@ export const saveReviews = async (batch, records) => {
         batch,
         record,
         card,
-        log.get(record.after)?.order,
+        orders.get(record.after),
       );
       log.set(review.id, review);
-      batch.touch('reviews', review);
-      // Even when it loses: `savedAt` tells a device whose history a restored server may lack.
-      batch.touch('schedules', card);
+      orders.set(review.id, review.order);
+      addEntry(batch, card, review);
       if (schedule && !review.undone) {
         offerSchedule(card, review, schedule);
       }

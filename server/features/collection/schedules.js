@@ -9,7 +9,17 @@ export const unreviewed = (createdAt, clockShift) => ({
   clockShift,
 });
 
-export const SCHEDULE_COLUMNS = Object.keys(unreviewed());
+export const SCHEDULE_COLUMNS = [...Object.keys(unreviewed()), 'lastEntryId'];
+
+/** Puts an entry in the card's log. */
+export const addEntry = (batch, card, entry) => {
+  entry.cardId = card.id;
+  entry.previousId = card.lastEntryId;
+  card.lastEntryId = entry.id;
+  batch.touch('reviews', entry);
+  // Even if the entry loses: `savedAt` tells a device whose history a restored server may lack.
+  batch.touch('schedules', card);
+};
 
 /** Gives the card a review's schedule, if that is the last write. */
 export const offerSchedule = (card, review, schedule) => {
@@ -33,11 +43,7 @@ export const rebuildSchedules = async (batch, cards) => {
     Object.assign(card, unreviewed(card.createdAt, card.clockShift));
     batch.touch('schedules', card);
   }
-  for (const review of await batch.rows.where(
-    'reviews',
-    'cardId',
-    byId.keys(),
-  )) {
+  for (const review of await batch.rows.entriesOf(cards)) {
     if (review.schedule && !review.undone) {
       offerSchedule(byId.get(review.cardId), review);
     }
