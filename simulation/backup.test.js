@@ -259,3 +259,24 @@ test('a restore that the disk cannot hold writes nothing', async () => {
   await device.start();
   assert.deepEqual(await contentsOf(device), []);
 });
+
+test('a card that was merged after the backup, then deleted with its twin, returns', async () => {
+  const first = await newDevice();
+  const [{record: deck}] = await act(first, actions.addDeck(FRENCH));
+  await first.sync();
+  const second = await newDevice(first.deviceKey);
+  await second.sync();
+  await act(first, actions.addCard(deck.id, {front: 'pain', back: 'bread'}));
+  await act(second, actions.addCard(deck.id, {front: 'pain', back: 'loaf'}));
+  await rate(second, 'pain', 'easy');
+  const backup = await backUp(second);
+  await first.sync();
+  await second.sync();
+  await act(second, actions.deleteCards([cardOf(second, 'pain').id]));
+  await second.sync();
+
+  await restore(second, backup);
+  await second.sync();
+  assert.equal(cardOf(second, 'pain')?.intervalDays, 3.25);
+  assert.deepEqual(await restore(second, backup), []);
+});

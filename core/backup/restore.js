@@ -23,7 +23,7 @@ class Restoration {
     this.now = toIso(now);
     this.savedAt = earlier(backup.createdAt, toIso(now.getTime() - skew));
     this.reviews = reviewsByCard(history);
-    this.reviewIds = new Set(history.map(review => review.id));
+    this.reviewOwners = new Map(history.map(({id, cardId}) => [id, cardId]));
     this.position = Math.max(now.getTime() * 1000, collection.lastPosition);
     this.revivedDecks = new Set();
     this.fronts = new Map();
@@ -111,13 +111,17 @@ class Restoration {
 
   /** (saved card, deckId) → the card that stands for it: itself, its twin by front, or a new one. */
   restoreCard(saved, savedDeckId) {
-    const own = this.collection.allCards.get(saved.id);
+    const {collection} = this;
+    // A card that was merged into another lives on in the one that holds its reviews.
+    const heirId = this.reviewOwners.get(saved.reviews[0]?.[0]);
+    const own =
+      collection.card(saved.id) ?? collection.allCards.get(heirId ?? saved.id);
     const staysPut = own && this.isOpen(own.deckId);
     if (staysPut && !own.deletedAt) {
       return own;
     }
     const deckId = staysPut ? own.deckId : savedDeckId;
-    const fields = {id: saved.id, deckId, ...cardText(own ?? saved)};
+    const fields = {id: (own ?? saved).id, deckId, ...cardText(own ?? saved)};
     const fronts = this.frontsOf(deckId);
     const key = frontKey(fields.front);
     if (fronts.has(key)) {
@@ -139,9 +143,9 @@ class Restoration {
   }
 
   restoreProgress(saved, card) {
-    const missing = saved.reviews.filter(([id]) => !this.reviewIds.has(id));
+    const missing = saved.reviews.filter(([id]) => !this.reviewOwners.has(id));
     for (const [id, rating, reviewedAt, prevInterval, newInterval] of missing) {
-      this.reviewIds.add(id);
+      this.reviewOwners.set(id, card.id);
       this.changes.push({
         type: 'review',
         record: {

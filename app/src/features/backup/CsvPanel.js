@@ -1,17 +1,16 @@
 import {IMPORT_LIMITS, cardsToCsv} from '@exam-prep/core/import';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Panel, Select, Text, useTask} from '../../components';
+import {Button, Notice, Panel, Text, useTask} from '../../components';
 import {saveTextFile} from '../../services/files';
 import {getCollection} from '../../store/collection';
 import {useCollection} from '../../store/useCollection';
-import {DeckPicker} from '../deck-forms';
+import {DeckSelect} from '../decks';
 import {fileName} from './fileName';
 
 const CsvPanel = () => {
   const {t} = useTranslation();
   const [deckId, setDeckId] = useState();
-  const [picking, setPicking] = useState(false);
   const deck = useCollection(collection => collection.deck(deckId), [deckId]);
   const count = useCollection(
     collection => collection.cardCount(deck?.id),
@@ -24,18 +23,16 @@ const CsvPanel = () => {
       cardsToCsv(getCollection(), deck?.id),
     ),
   );
-  const pick = id => {
-    setDeckId(id);
-    setPicking(false);
-  };
   return (
     <Panel>
       <Text variant="heading">{t('backup.csvTitle')}</Text>
       <Text tone="muted">{t('backup.csvText')}</Text>
-      <Select
+      <DeckSelect
         label={t('cardForm.deck')}
         text={deck?.name ?? t('backup.allDecks')}
-        onPress={() => setPicking(true)}
+        value={deck?.id}
+        others={[{label: t('backup.allDecks'), icon: 'layers'}]}
+        onChange={setDeckId}
       />
       {count > IMPORT_LIMITS.rows && (
         <Notice kind="warning" text={t('backup.csvLarge')} />
@@ -48,19 +45,6 @@ const CsvPanel = () => {
         busy={save.busy}
         onPress={save.run}
       />
-      {picking && (
-        <DeckPicker
-          value={deck?.id}
-          onPick={pick}
-          onClose={() => setPicking(false)}>
-          <Button
-            kind="plain"
-            icon="layers"
-            label={t('backup.allDecks')}
-            onPress={() => pick(undefined)}
-          />
-        </DeckPicker>
-      )}
     </Panel>
   );
 };

@@ -25,9 +25,7 @@ const CardListScreen = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const decks = useCollection(
-    collection => new Map(collection.decks().map(deck => [deck.id, deck])),
-  );
+  const decks = useCollection(collection => collection.allDecks);
   const selection = useSelection(cards);
   const {isActive, isAll, toggle} = selection;
   const edit = useCallback(

@@ -54,6 +54,7 @@ const CardRow = ({
 
 const styles = StyleSheet.create({
   row: {
+    alignItems: 'flex-start',
     paddingHorizontal: space.lg - 2,
     paddingVertical: space.md - 2,
     borderRadius: radius.card,

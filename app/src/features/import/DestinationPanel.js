@@ -1,26 +1,28 @@
 import {deckNameProblem} from '@exam-prep/core';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Field, LanguageSelect, Panel, Select} from '../../components';
+import {Field, LanguageSelect, Panel} from '../../components';
 import {errorText} from '../../services/i18n';
-import {DeckPicker} from '../deck-forms';
+import {DeckSelect} from '../decks';
 import {DECKS_OF_FILE, NEW_DECK} from './useDestination';
 
 const DestinationPanel = ({destination}) => {
   const {t} = useTranslation();
-  const [picking, setPicking] = useState(false);
   const {deck, byDeck, namesDecks, fields, setField} = destination;
   const nameProblem = deckNameProblem(fields.name);
-  const pick = choice => {
-    destination.choose(choice);
-    setPicking(false);
+  const newDeck = {value: NEW_DECK, label: t('study.newDeck'), icon: 'plus'};
+  const decksOfFile = {
+    value: DECKS_OF_FILE,
+    label: t('import.decksOfFile'),
+    icon: 'layers',
   };
   return (
     <Panel>
-      <Select
+      <DeckSelect
         label={t('import.destination')}
-        text={deck?.name ?? t(byDeck ? 'import.decksOfFile' : 'study.newDeck')}
-        onPress={() => setPicking(true)}
+        text={deck?.name ?? (byDeck ? decksOfFile : newDeck).label}
+        value={deck?.id}
+        others={namesDecks ? [newDeck, decksOfFile] : [newDeck]}
+        onChange={destination.choose}
       />
       {!deck && !byDeck && (
         <Field
@@ -40,27 +42,6 @@ const DestinationPanel = ({destination}) => {
             onChange={code => setField(side, code)}
           />
         ))}
-      {picking && (
-        <DeckPicker
-          value={deck?.id}
-          onPick={pick}
-          onClose={() => setPicking(false)}>
-          <Button
-            kind="plain"
-            icon="plus"
-            label={t('study.newDeck')}
-            onPress={() => pick(NEW_DECK)}
-          />
-          {namesDecks && (
-            <Button
-              kind="plain"
-              icon="layers"
-              label={t('import.decksOfFile')}
-              onPress={() => pick(DECKS_OF_FILE)}
-            />
-          )}
-        </DeckPicker>
-      )}
     </Panel>
   );
 };
