@@ -46,7 +46,7 @@ const ImportScreen = ({navigation, route}) => {
             <Notice error={save.error} />
             {preview.skipped.length > 0 && (
               <Text center variant="small" tone="muted">
-                {t('import.skippedBelow', {count: preview.skipped.length})}
+                {t('import.leftOut', {count: preview.skipped.length})}
               </Text>
             )}
             <Button

@@ -1,10 +1,11 @@
-import {act} from '@testing-library/react-native';
+import {act, render} from '@testing-library/react-native';
 import {getDocumentAsync} from 'expo-document-picker';
 import {File} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import {addDeck, openApp, openTab, press, screen, type} from '../../../testing';
 import {getCollection} from '../../store/collection';
 import {syncNow} from '../../store/sync';
+import {CardImporter} from '.';
 
 jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
@@ -88,4 +89,17 @@ test('a backup goes to the share sheet, and restores on a new phone', async () =
   await screen.findByText('The backup is restored.');
   await act(syncNow);
   expect(fronts()).toEqual(['pain', 'eau']);
+});
+
+test('the importer hands its previewed cards to another screen', async () => {
+  const onCards = jest.fn();
+  render(
+    <CardImporter isKnown={card => card.front === 'eau'} onCards={onCards} />,
+  );
+  await type('Paste your words', 'pain,bread\neau,water');
+  await screen.findByText('Line 2: Already in this deck');
+  await press('Add 1 card');
+  expect(onCards).toHaveBeenCalledWith([
+    {front: 'pain', back: 'bread', example: null},
+  ]);
 });
