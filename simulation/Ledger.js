@@ -111,7 +111,9 @@ export class Ledger {
       'A deck has one front twice',
     );
     assert.ok(
-      [...shown.keys()].every(id => this.subjects.get(id)?.texts.length > 0),
+      [...shown.keys(), ...this.subjects.keys()].every(
+        id => this.subjects.get(id)?.texts.length > 0,
+      ),
       'An act that failed left a trace',
     );
     for (const subject of this.subjects.values()) {

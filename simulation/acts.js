@@ -7,7 +7,7 @@ import {actions} from '#core/sync';
 const SHARED_FRONTS = ['chat', ' Chat ', 'café', 'cafe\u0301', 'ou', 'où'];
 
 // More than one part of the journal holds.
-const IMPORT_SIZE = 160;
+const IMPORT_SIZE = 85;
 
 const front = ({dice, unique}) =>
   dice.chance(35) ? dice.pick(SHARED_FRONTS) : unique('word');

@@ -27,11 +27,10 @@ export class Dice {
 
   /** ({name: weight}) → a name */
   weighted(weights) {
-    return this.pick(
-      Object.entries(weights).flatMap(([name, weight]) =>
-        Array(weight).fill(name),
-      ),
+    let left = this.below(
+      Object.values(weights).reduce((sum, weight) => sum + weight),
     );
+    return Object.keys(weights).find(name => (left -= weights[name]) < 0);
   }
 
   shuffle(items) {

@@ -86,4 +86,5 @@ export const saveReviews = async (batch, records) => {
     }
   }
   await rebuildSchedules(batch, [...outdated]);
+  await batch.flush();
 };

@@ -1,5 +1,5 @@
-// Android refuses a value of more than about 2 MB.
-const CHANGES_PER_PART = 150;
+// Android refuses a value of more than about 2 MB, which 100 of the longest cards can pass.
+const CHANGES_PER_PART = 80;
 const PREFIX = 'journal/';
 
 const partKey = (id, index, count) =>
