@@ -24,18 +24,18 @@ export const stopAudio = () => finishCurrent?.('stopped');
 export const playAudio = (uri, {rate = 1, fromMs = 0, onProgress} = {}) => {
   stopAudio();
   return new Promise(resolve => {
-    const sound = new Audio.Sound();
+    let sound = null;
     const isCurrent = () => finishCurrent === finish;
     const finish = outcome => {
       if (isCurrent()) {
         finishCurrent = null;
       }
-      sound.unloadAsync().catch(() => {});
+      sound?.unloadAsync().catch(() => {});
       resolve(outcome);
     };
     finishCurrent = finish;
 
-    sound.setOnPlaybackStatusUpdate(status => {
+    const onStatus = status => {
       if (!isCurrent()) {
         return;
       }
@@ -47,17 +47,17 @@ export const playAudio = (uri, {rate = 1, fromMs = 0, onProgress} = {}) => {
           durationMs: status.durationMillis,
         });
       }
-    });
+    };
     const start = async () => {
       await setMode(false);
-      await sound.loadAsync({uri}, {positionMillis: fromMs}, false);
-      await (isCurrent()
-        ? sound.setStatusAsync({
-            shouldPlay: true,
-            rate,
-            shouldCorrectPitch: true,
-          })
-        : sound.unloadAsync());
+      const initial = {positionMillis: fromMs, rate, shouldCorrectPitch: true};
+      ({sound} = await Audio.Sound.createAsync(
+        {uri},
+        initial,
+        onStatus,
+        false,
+      ));
+      await (isCurrent() ? sound.playAsync() : sound.unloadAsync());
     };
     start().catch(() => finish('failed'));
   });

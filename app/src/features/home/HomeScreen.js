@@ -4,6 +4,7 @@ import {colors} from '../../config/theme';
 import {useSession} from '../../store/session';
 import {useCollection} from '../../store/useCollection';
 import {DuePanel} from '../due';
+import {LevelRow, UnfinishedRows} from '../exams';
 import {SyncNotice} from '../sync-status';
 import ContinueRow from './ContinueRow';
 import NothingDue from './NothingDue';
@@ -28,7 +29,9 @@ const HomeScreen = ({navigation}) => {
         <NothingDue />
       </DuePanel>
       <SyncNotice />
+      <UnfinishedRows />
       <ContinueRow />
+      <LevelRow />
       <ListRow
         icon="message-circle"
         accent={colors.cyan}

@@ -1,0 +1,2 @@
+export {default as LevelSummary} from './LevelSummary';
+export {default as ResultsScreen} from './ResultsScreen';

@@ -1,0 +1,20 @@
+import {Text} from '../../components';
+import {usePaper} from './PaperContext';
+
+/** Shown only with the aids on. Without `lang` it is in Canada's other official language. */
+const Translation = ({text, lang}) => {
+  const paper = usePaper();
+  return (
+    Boolean(paper.isAided && text) && (
+      <Text
+        paragraph
+        variant="small"
+        tone="muted"
+        lang={lang ?? (paper.lang === 'en' ? 'fr' : 'en')}>
+        {text}
+      </Text>
+    )
+  );
+};
+
+export default Translation;
