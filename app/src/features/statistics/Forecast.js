@@ -1,5 +1,6 @@
 import {addDays} from '@exam-prep/core';
 import {FORECAST_DAYS, dailyLoad} from '@exam-prep/core/habits';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {colors} from '../../config/theme';
 import {formatDate} from '../../services/format';
@@ -30,4 +31,4 @@ const Forecast = () => {
   );
 };
 
-export default Forecast;
+export default memo(Forecast);

@@ -1,5 +1,5 @@
 import {summarize} from '@exam-prep/core/habits';
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Choice} from '../../components';
 import {colors} from '../../config/theme';
@@ -59,4 +59,4 @@ const History = ({tally}) => {
   );
 };
 
-export default History;
+export default memo(History);
