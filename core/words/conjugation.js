@@ -1,3 +1,4 @@
+import {withElision} from './elision.js';
 import {wordKey} from './tokenize.js';
 
 /** The tenses of a conjugation, in the order in which learners meet them. */
@@ -25,22 +26,6 @@ const AUXILIARIES = {
   avoir: ['ai', 'as', 'a', 'avons', 'avez', 'ont'],
   être: ['suis', 'es', 'est', 'sommes', 'êtes', 'sont'],
 };
-
-// Words whose h is "aspirated", and the few others that refuse an elision.
-const NO_ELISION =
-  /^(?:h[aâ](?!bi|bleu|lein|let.ra|llu|lo[gp]|lt.ro|me[çc]|rmoni|wa)|h[eéê](?:au|nn|rs|ur[t]|tre|rni|ron|riss|raut|l[eé]r?$|ros$)|hi(?:bou|[cdp]$|de|[eé]rar|ss|p-|pp[iy]|t-|jab)|ho(?:bb|ch|ck|ld|ll|mard|n[gnt]ro|nt|qu|r[ds](?:e|$|-)|t|u)|hu(?:[eé]r?e?$|bl|ch|it|lul|m(?:er|e$|ai)|n|pp|rl|ss|tt)|onz|oui|ouistiti|y(?!eux$|$))/;
-
-/** (French word) → whether le, je or se loses its vowel before it: l'homme, but le héros. */
-export const takesElision = word => {
-  const key = wordKey(word);
-  return /^[aàâeéèêiîoôuûhy]/.test(key) && !NO_ELISION.test(key);
-};
-
-/** (small word, the word after it) → both, as in "j'aime" or "je parle". */
-export const withElision = (first, next) =>
-  /^(?:[jmtsl]e|la|que)$/.test(first) && takesElision(next)
-    ? `${first.slice(0, -1)}'${next}`
-    : `${first} ${next}`;
 
 const leadIn = (words, form) =>
   words

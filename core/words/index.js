@@ -1,4 +1,5 @@
 export * from './conjugation.js';
+export * from './elision.js';
 export * from './sentences.js';
 export * from './tokenize.js';
 

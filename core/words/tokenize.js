@@ -19,6 +19,12 @@ export const wordKey = word =>
     .replace(/œ/g, 'oe')
     .replace(/æ/g, 'ae');
 
+// An elision keeps its apostrophe when no letter follows: "l'" alone, or before a quotation mark.
+const frenchRun = (text, run, start) => {
+  const longer = text.slice(start, start + run.length + 1);
+  return ELISION.exec(longer)?.[0] === longer ? longer : run;
+};
+
 const splitFrench = (text, start) => {
   if (text.length > LONGEST_WORD || WHOLE.test(wordKey(text))) {
     return [{text, start}];
@@ -56,7 +62,9 @@ export const tokenize = (text, lang) => {
   };
   for (const {0: run, index} of text.matchAll(RUN)) {
     const parts =
-      lang === 'fr' ? splitFrench(run, index) : [{text: run, start: index}];
+      lang === 'fr'
+        ? splitFrench(frenchRun(text, run, index), index)
+        : [{text: run, start: index}];
     for (const part of parts.filter(each => LETTER.test(each.text))) {
       addGap(part.start);
       tokens.push({text: part.text, start: part.start, isWord: true});
@@ -73,11 +81,14 @@ export const wordsOf = (text, lang) =>
 
 /** (text, lang, a word's start) → it and the words joined to it by an apostrophe or a hyphen. */
 export const joinedWords = (text, lang, start) => {
-  const run = [...text.matchAll(RUN)].find(
-    match => start < match.index + match[0].length,
-  );
-  return wordsOf(run[0], lang).map(word => ({
-    ...word,
-    start: run.index + word.start,
-  }));
+  const groups = [];
+  let end = null;
+  for (const word of wordsOf(text, lang)) {
+    if (end === null || !/^(-|-t-)?$/.test(text.slice(end, word.start))) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(word);
+    end = word.start + word.text.length;
+  }
+  return groups.find(group => group.some(word => word.start === start));
 };

@@ -1,6 +1,7 @@
 import {tokenize, wordKey} from '#core/words';
 
 const CAPITALISED = /^\p{Lu}/u;
+const HYPHEN = /^-(t-)?$/;
 const SENTENCE_MARK = /[.!?…:«“"—\n]/;
 
 // Punctuation and figures between two words take part as words of their own.
@@ -31,7 +32,11 @@ const stepsOf = (text, lang, readingsOf) => {
       key: wordKey(token.text),
       opensSentence: steps.length === 0 || SENTENCE_MARK.test(before),
       capitalised: CAPITALISED.test(token.text),
-      attached: /^-(t-)?$/.test(before),
+      attached: HYPHEN.test(before),
+      attachedNext: HYPHEN.test(tokens[index + 1]?.text)
+        ? wordKey(tokens[index + 2]?.text ?? '')
+        : '',
+      inQuestion: /^[^.!?]*\?/.test(text.slice(token.start, token.start + 200)),
       inTitle: [-1, 1].some(
         side =>
           tokens[index + side]?.text === ' ' &&

@@ -53,6 +53,25 @@ const personOf = ({agreement}) =>
   /\d/.test(agreement) ? Number(agreement) : undefined;
 const isVerb = ({pos}) => pos === 'verb';
 
+const INVERTED = {
+  je: 0,
+  tu: 1,
+  il: 2,
+  elle: 2,
+  on: 2,
+  nous: 3,
+  vous: 4,
+  ils: 5,
+  elles: 5,
+};
+const REFLEXIVE_ORDER = {toi: 1, nous: 3, vous: 4};
+
+// In "viens-tu", the subject comes after its verb.
+const withInversion = (context, {attachedNext}) =>
+  Object.hasOwn(INVERTED, attachedNext)
+    ? {...context, subject: INVERTED[attachedNext]}
+    : context;
+
 const agreementCost = (context, {role, agreement}) => {
   const inPhrase = /DET|PREADJ/.test(context.role) && /NOUN|ADJ/.test(role);
   const describes =
@@ -84,10 +103,11 @@ const cost = (context, reading, word) => {
   }
   return (
     follows(context.role, role) +
+    (role === 'IMP' && word.inQuestion ? 3 : 0) +
     // An adverb is looked through (a déjà mangé), but seldom comes before a noun.
     (context.afterAdverb ? ({NOUN: 2, ADJ: -1, PREADJ: -0.5}[role] ?? 0) : 0) +
     agreementCost(context, reading) +
-    (role === 'VERB' ? verbCost(context, reading) : 0) +
+    (role === 'VERB' ? verbCost(withInversion(context, word), reading) : 0) +
     (role === 'PP' &&
     context.role === 'ETRE' &&
     (context.reflexive || takesEtre(reading.lemma))
@@ -141,7 +161,7 @@ const advance = (context, reading, word) => {
         context.reflexive),
     auxiliary:
       isAuxiliary && role === 'VERB'
-        ? likeliestForms(reading, context)[0]
+        ? likeliestForms(reading, withInversion(context, word))[0]
         : undefined,
     subjunctive:
       lemma === 'que'
@@ -171,15 +191,21 @@ const likeliestForms = ({lemma, role, forms}, context) => {
   );
 };
 
-const finish = (reading, context) => {
+const finish = (reading, context, word) => {
   const {lemma, pos, agreement} = reading;
   if (pos === 'verb') {
+    // lève-toi, asseyez-vous
+    const isReflexiveOrder =
+      reading.role === 'IMP' &&
+      reading.forms[0].person === REFLEXIVE_ORDER[word.attachedNext];
     const pronominal =
-      context.reflexive && lemma !== 'être' && lemma !== 'avoir';
+      (context.reflexive || isReflexiveOrder) &&
+      lemma !== 'être' &&
+      lemma !== 'avoir';
     return {
       lemma,
       pos,
-      forms: likeliestForms(reading, context),
+      forms: likeliestForms(reading, withInversion(context, word)),
       ...((pronominal || isAlwaysPronominal(lemma)) && {pronominal: true}),
     };
   }

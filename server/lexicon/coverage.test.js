@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {missingGlosses, shippedTexts} from './coverage.js';
+import {PARTS_OF_SPEECH, readGlossary} from './meanings/wordLists.js';
+
+test('a word with no meaning is reported, and a name or a number is not', () => {
+  assert.deepEqual(
+    missingGlosses(['Je vois Zoé et vingt-trois ornithorynques.'], 'fr'),
+    [
+      {
+        lemma: 'ornithorynque',
+        pos: 'noun',
+        snippet: 'Je vois Zoé et vingt-trois [ornithorynques].',
+      },
+    ],
+  );
+});
+
+for (const [from, to] of [
+  ['fr', 'en'],
+  ['en', 'fr'],
+]) {
+  test(`every row of the ${from}-${to} glossary is well formed`, () => {
+    const faulty = readGlossary(from, to).filter(
+      ({lemma, pos, meanings}) =>
+        lemma !== lemma.trim() ||
+        !PARTS_OF_SPEECH.includes(pos) ||
+        meanings.includes(''),
+    );
+    assert.deepEqual(faulty, []);
+  });
+
+  test(
+    `every shipped ${from} word has a meaning in ${to}`,
+    {todo: true},
+    async () => {
+      const texts = await shippedTexts(from);
+      assert.ok(texts.length > 100);
+      const missing = missingGlosses(texts, from).map(({lemma}) => lemma);
+      assert.equal(
+        missing.join(' '),
+        '',
+        `Run: node scripts/missing-glosses.js ${from}`,
+      );
+    },
+  );
+}
