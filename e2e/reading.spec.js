@@ -32,6 +32,7 @@ test("check 10: tapping m'aiment shows aimer, with aiment highlighted", async ({
   page,
   learner,
 }) => {
+  await page.setViewportSize({width: 360, height: 740});
   await signIn(page, learner);
   await openTab(page, 'Read');
   await press(page, /^Le chat du troisième/);
@@ -52,6 +53,8 @@ test("check 10: tapping m'aiment shows aimer, with aiment highlighted", async ({
     'background-color',
     'rgb(255, 203, 58)',
   );
+
+  await expect(page.getByTestId('tapped-form')).toBeInViewport({ratio: 1});
 
   await press(page, 'Tense: Present');
   await press(page, 'Future');
@@ -206,14 +209,12 @@ test('the reader speaks a paragraph and returns to the place', async ({
   await page.setViewportSize({width: 360, height: 640});
   await signIn(page, learner, 'story/en-c2-the-apology');
   await press(page, 'Read paragraph 1 aloud');
-  await expect
-    .poll(spoken)
-    .toMatchObject([
-      {
-        text: expect.stringMatching(/^For the better.*practising\.$/),
-        lang: 'en-CA',
-      },
-    ]);
+  await expect.poll(spoken).toMatchObject([
+    {
+      text: expect.stringMatching(/^For the better.*practising\.$/),
+      lang: 'en-CA',
+    },
+  ]);
 
   const paragraph = index => page.getByTestId('paragraph').nth(index);
   await paragraph(3).evaluate(element => element.scrollIntoView());

@@ -1,5 +1,6 @@
 const RUN =
   /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['’\u2011-][\p{L}\p{N}][\p{L}\p{M}\p{N}]*)*/gu;
+const PLAIN = /^[ -~]*$/;
 const LETTER = /\p{L}/u;
 
 const ELISION = /^(?:[cdjlmnst]|(?:jus|lors|puis|quoi)?qu)['’]/i;
@@ -11,13 +12,15 @@ const LONGEST_WORD = 60;
 
 /** (word) → the form under which it is looked up: lower case, with plain ' and -, and œ as oe. */
 export const wordKey = word =>
-  word
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(/’/g, "'")
-    .replace(/\u2011/g, '-')
-    .replace(/œ/g, 'oe')
-    .replace(/æ/g, 'ae');
+  PLAIN.test(word)
+    ? word.toLowerCase()
+    : word
+        .normalize('NFC')
+        .toLowerCase()
+        .replace(/’/g, "'")
+        .replace(/\u2011/g, '-')
+        .replace(/œ/g, 'oe')
+        .replace(/æ/g, 'ae');
 
 // An elision keeps its apostrophe when no letter follows: "l'" alone, or before a quotation mark.
 const frenchRun = (text, run, start) => {

@@ -3,6 +3,7 @@ import {englishGrammar} from './english/grammar.js';
 import {frenchGrammar} from './french/grammar.js';
 import {listedPartsOfSpeech} from './meanings/wordLists.js';
 import {rankReadings} from './rank.js';
+import {remembered} from './remembered.js';
 
 /** ({lemma, pronominal?}) → the form that a dictionary or a card shows, such as "se lever". */
 export const headwordOf = ({lemma, pronominal}) =>
@@ -15,9 +16,18 @@ const isCommonIn = lang => (lemma, pos) =>
     pos === 'verb' &&
     listedPartsOfSpeech(lang, withElision('se', lemma)).includes(pos));
 
+const withMemory = grammar => ({
+  ...grammar,
+  readingsOf: remembered(
+    4000,
+    grammar.readingsOf,
+    ({text, opensSentence, inTitle}) => `${text} ${opensSentence} ${inTitle}`,
+  ),
+});
+
 const GRAMMARS = {
-  fr: frenchGrammar(isCommonIn('fr')),
-  en: englishGrammar(isCommonIn('en')),
+  fr: withMemory(frenchGrammar(isCommonIn('fr'))),
+  en: withMemory(englishGrammar(isCommonIn('en'))),
 };
 
 /**

@@ -6,15 +6,17 @@ export const wordSet = text => new Set(text.trim().split(/\s+/));
  * A cost is roughly minus the logarithm of how often one follows the other.
  */
 export const costTable = (rows, unlisted) => {
+  const parseRow = row =>
+    new Map(
+      row
+        .split(/,\s*/)
+        .map(cell => cell.split(' '))
+        .map(([next, cost]) => [next, Number(cost)]),
+    );
   const costs = new Map(
-    Object.entries(rows).flatMap(([role, row]) =>
-      row.split(/,\s*/).map(cell => {
-        const [next, cost] = cell.split(' ');
-        return [`${role} ${next}`, Number(cost)];
-      }),
-    ),
+    Object.entries(rows).map(([role, row]) => [role, parseRow(row)]),
   );
-  return (role, next) => costs.get(`${role} ${next}`) ?? unlisted;
+  return (role, next) => costs.get(role)?.get(next) ?? unlisted;
 };
 
 /**

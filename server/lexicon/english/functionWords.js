@@ -50,7 +50,7 @@ export const FUNCTION_WORDS = functionWordTable([
     'PREP',
     `of in on at by for with from into onto about above across after against along among around
     before behind below beneath beside between beyond despite during except inside near outside over
-    per since through throughout toward towards under unlike until upon via within without`,
+    per since through throughout toward towards under unlike until upon via within without according`,
   ],
   ['preposition', 'PREP', 'like as past off down up', 1.5],
   ['conjunction', 'AND', 'and or but nor'],

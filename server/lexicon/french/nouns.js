@@ -1,4 +1,5 @@
 import {withElision} from '#core/words';
+import {remembered} from '../remembered.js';
 import {wordSet} from '../tables.js';
 import {rowsOfForm, rowsOfLemma} from './lefff.js';
 
@@ -46,7 +47,7 @@ export const nounGender = (lemma, listed, ofDeterminer) => {
   return listed || (usual ? ofDeterminer || usual : 'mf');
 };
 
-const pluralOf = (lemma, gender) => {
+const pluralOf = remembered(2000, (lemma, gender) => {
   const own = rowsOfForm(lemma.replace('œ', 'oe')).filter(
     row => row.category === 'nc',
   );
@@ -57,7 +58,7 @@ const pluralOf = (lemma, gender) => {
     .map(row => row.form);
   // Of "ciels" and "cieux", or "œils" and "yeux", the irregular one is the usual one.
   return plurals.find(form => form.endsWith('x')) ?? plurals[0];
-};
+});
 
 /** (noun, 'm' | 'f' | 'mf') → {definite, indefinite, plural?}, such as "l'homme", "un homme", "les hommes". */
 export const articlesOf = (lemma, gender) => {

@@ -1,3 +1,4 @@
+import {remembered} from '../remembered.js';
 import {wordSet} from '../tables.js';
 import {formsOfTag, rowsOfLemma} from './lefff.js';
 
@@ -19,9 +20,7 @@ export const takesEtre = lemma =>
   ALWAYS_ETRE.has(lemma) || USUALLY_ETRE.has(lemma);
 export const isAlwaysPronominal = lemma => ALWAYS_PRONOMINAL.has(lemma);
 
-const tables = new Map();
-
-const tensesOf = lemma => {
+const tensesOf = remembered(1000, lemma => {
   const tenses = {};
   const rows = rowsOfLemma(lemma, 'v')
     .filter(({form}) => !/['_]/.test(form))
@@ -40,21 +39,18 @@ const tensesOf = lemma => {
     }
   }
   return tenses;
-};
+});
 
 /** (infinitive, {pronominal?}) → its conjugation (see core/words), or null for an unknown verb. */
 export const conjugate = (
   lemma,
   {pronominal = isAlwaysPronominal(lemma)} = {},
 ) => {
-  const tenses = tables.get(lemma) ?? tensesOf(lemma);
+  const tenses = tensesOf(lemma);
   if (Object.keys(tenses).length === 0) {
     return null;
   }
-  tables.set(lemma, tenses);
-  if (tables.size > 1000) {
-    tables.delete(tables.keys().next().value);
-  }
+
   return {
     auxiliary: pronominal || takesEtre(lemma) ? 'être' : 'avoir',
     ...(!pronominal && USUALLY_ETRE.has(lemma) && {alsoAvoir: true}),

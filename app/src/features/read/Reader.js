@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Button, Text} from '../../components';
@@ -17,6 +17,8 @@ const Reader = ({story, next, lookups}) => {
   const navigation = useNavigation();
   const {place, scroller, onParagraphLayout} = usePlace(story);
   const {id, title} = story;
+  // The text is painted first, and its words become tappable a moment later.
+  const near = useDeferredValue(place, -Infinity);
 
   useEffect(() => {
     rememberActivity({
@@ -52,7 +54,7 @@ const Reader = ({story, next, lookups}) => {
           lang={story.lang}
           lookups={lookups}
           plain={
-            index < place - TAPPABLE.before || index > place + TAPPABLE.after
+            index < near - TAPPABLE.before || index > near + TAPPABLE.after
           }
           onLayout={onParagraphLayout}
         />

@@ -2,7 +2,7 @@ import {languageName} from '@exam-prep/core';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Panel, Row, SpeakButton, Tag, Text} from '../../components';
-import {colors} from '../../config/theme';
+import {colors, space} from '../../config/theme';
 
 /** A word's dictionary form and meanings. `isPartial` means that `to` could not be asked. */
 const EntryPanel = ({entry, from, to, isPartial}) => {
@@ -11,22 +11,22 @@ const EntryPanel = ({entry, from, to, isPartial}) => {
   const nameOf = code => ({language: languageName(code, i18n.language)});
   const showsDefinition = definitions && to !== 'en' && fallback?.lang !== 'en';
   return (
-    <Panel testID="entry">
-      <Row>
-        <Text variant="phrase" lang={from} style={styles.headword}>
-          {headword}
-        </Text>
+    <Panel testID="entry" style={styles.panel}>
+      <View style={styles.head}>
+        <Row style={styles.word}>
+          <Text variant="phrase" lang={from}>
+            {headword}
+          </Text>
+          {pos !== 'other' && (
+            <Tag label={t(`lookup.pos.${pos}`)} color={colors.cyan} />
+          )}
+          {gender && (
+            <Tag label={t(`lookup.gender.${gender}`)} color={colors.yellow} />
+          )}
+          {level && <Tag label={level} />}
+        </Row>
         <SpeakButton text={headword} lang={from} />
-      </Row>
-      <Row>
-        {pos !== 'other' && (
-          <Tag label={t(`lookup.pos.${pos}`)} color={colors.cyan} />
-        )}
-        {gender && (
-          <Tag label={t(`lookup.gender.${gender}`)} color={colors.yellow} />
-        )}
-        {level && <Tag label={level} />}
-      </Row>
+      </View>
       {meanings.length > 0 ? (
         <Text variant="label" lang={to}>
           {meanings.join('; ')}
@@ -56,7 +56,9 @@ const EntryPanel = ({entry, from, to, isPartial}) => {
 };
 
 const styles = StyleSheet.create({
-  headword: {flex: 1},
+  panel: {gap: space.xs, paddingTop: space.sm},
+  head: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  word: {flex: 1},
 });
 
 export default EntryPanel;

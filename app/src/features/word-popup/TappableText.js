@@ -24,28 +24,31 @@ const TappableText = ({
   ...rest
 }) => {
   const [tapped, setTapped] = useState(null);
-  const tokens = useMemo(
-    () => (plain ? null : tokenize(text, lang)),
-    [text, lang, plain],
-  );
   const lineHeight = Math.round(
     type[variant].size * useTextScale() * LINE_SPACING,
   );
   const start = tapped?.text === text ? tapped.start : null;
-  const firstWord = tokens?.find(token => token.isWord);
 
-  const draw = token =>
-    token.isWord ? (
-      <Text
-        key={token.start}
-        style={token.start === start && styles.tapped}
-        onPress={() => setTapped({text, start: token.start})}
-        {...wordKeys(token === firstWord)}>
-        {token.text}
-      </Text>
-    ) : (
-      token.text
+  const content = useMemo(() => {
+    if (plain) {
+      return text;
+    }
+    const tokens = tokenize(text, lang);
+    const firstWord = tokens.find(token => token.isWord);
+    return tokens.map(token =>
+      token.isWord ? (
+        <Text
+          key={token.start}
+          style={token.start === start && styles.tapped}
+          onPress={() => setTapped({text, start: token.start})}
+          {...wordKeys(token === firstWord)}>
+          {token.text}
+        </Text>
+      ) : (
+        token.text
+      ),
     );
+  }, [text, lang, plain, start]);
   return (
     <>
       <Text
@@ -54,7 +57,7 @@ const TappableText = ({
         variant={variant}
         style={[{lineHeight}, style]}
         {...rest}>
-        {tokens ? tokens.map(draw) : text}
+        {content}
       </Text>
       {start !== null && (
         <WordPopup
