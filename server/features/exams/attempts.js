@@ -15,7 +15,7 @@ import * as queries from './queries.js';
 
 const banks = new WeakMap();
 
-const readBank = async content => {
+export const readBank = async content => {
   const sets = await content.published(examSet.name);
   if (!banks.has(sets)) {
     banks.set(sets, indexBank(sets));

@@ -1,7 +1,12 @@
 import multipart from '@fastify/multipart';
 import {notFound} from '../../errors.js';
 import {list, noContent, object} from '../../schemas.js';
-import {readAttempt, startAttempt, submitAttempt} from './attempts.js';
+import {
+  readAttempt,
+  readBank,
+  startAttempt,
+  submitAttempt,
+} from './attempts.js';
 import {FeedbackService} from './FeedbackService.js';
 import {examSet} from './kind.js';
 import {readProgress} from './progress.js';
@@ -21,6 +26,8 @@ const keyOf = ({user, params: {id, ...task}}) => ({
 export default async app => {
   const {db} = app;
   await app.content.register(examSet);
+  // Read now, so that the first learner does not wait for a large bank.
+  await readBank(app.content);
   await app.register(multipart, UPLOAD_OPTIONS);
 
   const feedback = new FeedbackService(app);

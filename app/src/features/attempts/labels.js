@@ -16,6 +16,10 @@ export const SKILL_ICONS = {
   speaking: 'mic',
 };
 
+/** (texts, some of them missing) → one line. Beside Arabic digits a middle dot would read as a zero. */
+export const listText = texts =>
+  texts.filter(Boolean).join(i18n.dir() === 'rtl' ? '، ' : ' · ');
+
 /** ({exam, skill, part}) → such as "Part 2: Diagram". */
 export const partName = choice => {
   const [{name, part, setSize}] = partsOf(choice);
@@ -29,23 +33,19 @@ export const partName = choice => {
 
 /** ({exam, skill?, part?}) → such as "Reading · Part 2: Diagram". */
 export const choiceName = choice =>
-  [
+  listText([
     i18n.t(choice.skill ? `exams.skills.${choice.skill}` : 'exams.full'),
     choice.part && partName(choice),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
 /** ({exam, skill?, part?}, timed) → such as "11 questions · 11 min". */
 export const sizeText = (choice, timed) => {
   const {questions, tasks, seconds} = sizeOf(choice);
-  return [
+  return listText([
     questions && i18n.t('exams.questions', {count: questions}),
     tasks && i18n.t('exams.tasks', {count: tasks}),
     timed && i18n.t('time.minutes', {count: Math.ceil(seconds / 60)}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 };
 
 /** (exam, level) → such as "CLB 7", "NCLC 10+" or "Below NCLC 4". */

@@ -2,6 +2,7 @@ import {EXAMS, isObjective} from '@exam-prep/core/exams';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, Notice, Text} from '../../components';
+import {useSettings} from '../../store/settings';
 import {useAiStatus} from '../ai-consent';
 import {PaperContext} from '../exam-runner';
 import ScorePanel from './ScorePanel';
@@ -13,13 +14,11 @@ const ResultsList = ({data: {attempt, items, sets, feedback}, reload}) => {
   const {t} = useTranslation();
   const ai = useAiStatus().data;
   useFeedbackWatch(attempt.id, feedback, reload);
+  const {lang} = EXAMS[attempt.exam];
+  const isTranslated = useSettings(state => state.nativeLang) !== lang;
   const context = useMemo(
-    () => ({
-      attemptId: attempt.id,
-      lang: EXAMS[attempt.exam].lang,
-      isAided: true,
-    }),
-    [attempt.id, attempt.exam],
+    () => ({attemptId: attempt.id, lang, isAided: true, isTranslated}),
+    [attempt.id, lang, isTranslated],
   );
 
   const setOf = item => sets.find(({id}) => id === item.setId);

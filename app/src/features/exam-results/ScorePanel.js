@@ -6,6 +6,7 @@ import {
   bandText,
   choiceName,
   levelName,
+  listText,
   percentText,
   scoreText,
 } from '../attempts';
@@ -18,7 +19,7 @@ const ScorePanel = ({attempt}) => {
   const isOneSkill = attempt.kind !== 'full';
 
   const skillText = (skill, result) =>
-    [
+    listText([
       (isObjective(skill) || !isOneSkill) && scoreText(exam, skill, result),
       !isOneSkill && result.level !== null && levelName(exam, result.level),
       !isObjective(skill) &&
@@ -27,13 +28,11 @@ const ScorePanel = ({attempt}) => {
           n: result.parts.length,
           total: result.total,
         }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   return (
     <Panel main>
       <Text center tone="muted">
-        {`${t(`examName.${exam}`)} · ${choiceName(attempt)}`}
+        {listText([t(`examName.${exam}`), choiceName(attempt)])}
       </Text>
       {band !== null && (
         <Text

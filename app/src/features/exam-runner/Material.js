@@ -1,5 +1,6 @@
 import {Fragment, memo} from 'react';
 import {Panel} from '../../components';
+import {useTextScale} from '../../store/settings';
 import ExamText from './ExamText';
 import Picture from './Picture';
 import Translation from './Translation';
@@ -7,7 +8,12 @@ import Translation from './Translation';
 const paragraphsOf = text => (text ? text.split('\n\n') : []);
 
 /** A set's picture and passage. */
-const Material = ({set: {picture, passage, passageTranslation}, inset}) => {
+const Material = ({
+  set: {skill, picture, passage, passageTranslation},
+  inset,
+}) => {
+  // A diagram's print does not grow with the text.
+  const isSpelledOut = useTextScale() >= 1.5 && skill === 'reading';
   if (!picture && !passage) {
     return null;
   }
@@ -17,6 +23,7 @@ const Material = ({set: {picture, passage, passageTranslation}, inset}) => {
   return (
     <Panel inset={inset}>
       {picture && <Picture picture={picture} />}
+      {picture && isSpelledOut && <ExamText text={picture.description} />}
       {paragraphs.map((paragraph, index) => (
         <Fragment key={index}>
           <ExamText text={paragraph} />

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   chosenMark: {borderColor: colors.action, backgroundColor: colors.action},
-  words: {flex: 1},
+  words: {flex: 1, paddingEnd: space.xs},
 });
 
 export default Option;

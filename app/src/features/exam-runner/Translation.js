@@ -1,11 +1,11 @@
 import {Text} from '../../components';
 import {usePaper} from './PaperContext';
 
-/** Shown only with the aids on. Without `lang` it is in Canada's other official language. */
+/** Without `lang` it is in Canada's other official language. */
 const Translation = ({text, lang}) => {
   const paper = usePaper();
   return (
-    Boolean(paper.isAided && text) && (
+    Boolean(paper.isTranslated && text) && (
       <Text
         paragraph
         variant="small"

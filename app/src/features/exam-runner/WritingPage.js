@@ -79,7 +79,7 @@ const WritingPage = ({sitting, page}) => {
 
 const styles = StyleSheet.create({
   page: {flex: 1, gap: space.xs},
-  task: {flex: 1, marginBottom: space.xs},
+  task: {flexGrow: 0, maxHeight: '45%', marginBottom: space.xs},
   taskBody: {gap: space.md, paddingBottom: space.xs},
 });
 

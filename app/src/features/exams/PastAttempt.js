@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
 import {formatDate} from '../../services/format';
-import {bandText, choiceName, percentText} from '../attempts';
+import {bandText, choiceName, listText, percentText} from '../attempts';
 
 const PastAttempt = ({attempt}) => {
   const {t} = useTranslation();
@@ -16,13 +16,11 @@ const PastAttempt = ({attempt}) => {
   return (
     <ListRow
       title={choiceName(attempt)}
-      detail={[
+      detail={listText([
         formatDate(attempt.submittedAt),
         score || t('exams.notScored'),
         attempt.learningMode && t('exams.learning'),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       onPress={() =>
         navigation.navigate('ExamResults', {attemptId: attempt.id})
       }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Dialog, IconButton, ListRow, Notice, useTask} from '../../components';
 import {colors} from '../../config/theme';
-import {choiceName, removeSitting, useSittings} from '../attempts';
+import {choiceName, listText, removeSitting, useSittings} from '../attempts';
 
 /** Attempts to continue, and those waiting to be sent. */
 const UnfinishedRows = ({canDiscard}) => {
@@ -38,7 +38,10 @@ const UnfinishedRows = ({canDiscard}) => {
               icon={isOpen ? 'play' : 'upload-cloud'}
               accent={colors.yellow}
               title={t(isOpen ? 'exams.resume' : 'exams.unsent')}
-              detail={`${t(`examName.${choice.exam}`)} · ${choiceName(choice)}`}
+              detail={listText([
+                t(`examName.${choice.exam}`),
+                choiceName(choice),
+              ])}
               style={styles.row}
               onPress={() =>
                 navigation.navigate(isOpen ? 'ExamRunner' : 'ExamResults', {
