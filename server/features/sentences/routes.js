@@ -9,7 +9,7 @@ const translated = object(
   Object.fromEntries(UI_LANGUAGES.map(lang => [lang, string])),
 );
 
-const reply = object({
+const practice = object({
   sets: list(object({id: string, names: translated})),
   sentences: list(sentenceKind.schema),
   rules: list(
@@ -41,7 +41,19 @@ const conjugationsOf = sentences => {
   );
 };
 
+const practiceOf = sentences => {
+  const used = new Set(sentences.map(sentence => sentence.setId));
+  return {
+    sets: SENTENCE_SETS.filter(set => used.has(set.id)),
+    sentences,
+    rules: GRAMMAR_RULES,
+    conjugations: conjugationsOf(sentences),
+  };
+};
+
 export default async app => {
+  // The reply is the same for everyone until an editor changes a sentence.
+  const serialized = new WeakMap();
   await app.content.register(sentenceKind);
 
   app.get(
@@ -50,18 +62,15 @@ export default async app => {
       schema: {
         summary:
           'Every practice sentence, with the sets, rules and conjugations that it needs offline',
-        response: {200: reply},
+        response: {200: practice},
       },
     },
-    async () => {
+    async (request, reply) => {
       const sentences = await app.content.published(sentenceKind.name);
-      const used = new Set(sentences.map(sentence => sentence.setId));
-      return {
-        sets: SENTENCE_SETS.filter(set => used.has(set.id)),
-        sentences,
-        rules: GRAMMAR_RULES,
-        conjugations: conjugationsOf(sentences),
-      };
+      if (!serialized.has(sentences)) {
+        serialized.set(sentences, reply.serialize(practiceOf(sentences)));
+      }
+      return reply.type('application/json').send(serialized.get(sentences));
     },
   );
 };

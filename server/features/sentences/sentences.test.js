@@ -143,3 +143,24 @@ test('audio must be on this server', () => {
     assert.match(check({...byId('food-04'), audioUrl}), /audioUrl/);
   }
 });
+
+test('a sentence added later is served with its set, credit and verb', async () => {
+  const fr = 'Il court.';
+  const added = {
+    id: 'added',
+    setId: 'more',
+    fr,
+    en: 'He runs.',
+    audioUrl: null,
+    credit: 'Tatoeba, CC BY 2.0 FR',
+    ...proposeAnalysis(app.lexicon, fr),
+  };
+  await app.content.register({...sentenceKind, starter: () => [added]});
+  const later = (await learner.get('/sentences')).body;
+  assert.deepEqual(later.sentences, [added]);
+  assert.deepEqual(
+    later.sets.map(set => set.id),
+    ['more'],
+  );
+  assert.deepEqual(Object.keys(later.conjugations), ['courir']);
+});

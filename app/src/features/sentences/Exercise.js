@@ -45,6 +45,7 @@ const Exercise = ({
       title={<Text variant="label">{progress}</Text>}
       footer={
         <ExerciseButtons
+          key={outcome?.verdict}
           verdict={outcome?.verdict}
           hasAnswer={hasAnswer}
           onCheck={check}

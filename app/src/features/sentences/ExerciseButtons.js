@@ -2,23 +2,23 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Row} from '../../components';
 
-// Next takes the place of Check, and a double tap would skip the breakdown.
+// Each button takes the last one's place, so a double tap would skip a step.
 const PAUSE_MS = 300;
 
 const ExerciseButtons = ({verdict, hasAnswer, onCheck, onJudge, onNext}) => {
   const {t} = useTranslation();
   const [paused, setPaused] = useState(true);
   useEffect(() => {
-    const timer = verdict && setTimeout(() => setPaused(false), PAUSE_MS);
+    const timer = setTimeout(() => setPaused(false), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [verdict]);
+  }, []);
 
   const button = (key, onPress, kind) => (
     <Button
       grow
       undimmed
       kind={kind}
-      disabled={Boolean(verdict) && paused}
+      disabled={paused}
       label={t(key)}
       onPress={onPress}
     />

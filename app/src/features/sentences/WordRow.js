@@ -14,13 +14,13 @@ const WordRow = ({token}) => {
   ];
   return (
     <View testID="sentence-word" style={styles.word}>
-      <Row style={styles.line}>
+      <Row spread style={styles.line}>
         <Text variant="label" tone="link" lang="fr">
           {surface}
         </Text>
         <Text lang="en">{meaning}</Text>
       </Row>
-      <Row style={styles.line}>
+      <Row spread style={styles.line}>
         <Text variant="small" lang="fr">
           {dictionaryForm(token)}
         </Text>
