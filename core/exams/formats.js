@@ -80,7 +80,10 @@ export const EXAMS = {
     lang: 'fr',
     scale: 'NCLC',
     sections: {
-      listening: {sharedTimer: true, parts: tcfBands([30, 35, 50, 60, 70, 75])},
+      listening: {
+        sharedTimer: true,
+        parts: tcfBands([25, 30, 44, 55, 79, 100]),
+      },
       reading: {
         sharedTimer: true,
         revisit: true,
