@@ -54,6 +54,7 @@ for (const {name, settings, viewport} of LOOKS) {
 
     await page.goto(`${server.url}/app/settings`);
     await visit(t('account.changePassword'), 'credentials');
+    await visit(t('settings.credits'), 'credits');
     await press(page, t('account.delete'));
     await look('delete-account');
     await press(page, t('common.cancel'));

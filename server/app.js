@@ -29,6 +29,7 @@ export const buildApp = async settings => {
   app.register(autoload, {
     dir: join(import.meta.dirname, 'features'),
     dirNameRoutePrefix: false,
+    indexPattern: /^routes\.js$/,
     matchFilter: /\/routes\.js$/,
   });
   return app;

@@ -20,16 +20,13 @@ export const text = (maxLength, minLength = 0) => ({
   minLength,
   maxLength,
 });
-export const integer = (minimum, maximum) => ({
-  type: 'integer',
+const range = type => (minimum, maximum) => ({
+  type,
   minimum,
-  maximum,
+  ...(maximum !== undefined && {maximum}),
 });
-export const number = (minimum, maximum) => ({
-  type: 'number',
-  minimum,
-  maximum,
-});
+export const integer = range('integer');
+export const number = range('number');
 export const oneOf = values => ({type: typeof values[0], enum: values});
 export const list = (items, maxItems, minItems = 0) => ({
   type: 'array',

@@ -4,14 +4,20 @@ configure({asyncUtilTimeout: 15_000});
 
 // The app's sync and day checks repeat for as long as it runs, so they are ended with the file.
 const started = [];
+let ended = false;
 for (const name of ['setTimeout', 'setInterval']) {
   const start = global[name];
-  global[name] = Object.assign(
-    (...args) => started[started.push(start(...args)) - 1],
-    start,
-  );
+  const tracked = (...args) => {
+    const timer = start(...args);
+    started.push(timer);
+    return ended ? timer.unref() : timer;
+  };
+  global[name] = Object.assign(tracked, start);
 }
-afterAll(() => started.forEach(clearTimeout));
+afterAll(() => {
+  ended = true;
+  started.forEach(clearTimeout);
+});
 
 // Syncs land whenever the real server answers, which `act` cannot wrap.
 const {error} = console;

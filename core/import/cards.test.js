@@ -153,7 +153,7 @@ test('each limit is met exactly, and refused one past it', () => {
   assert.equal(parseCards(`Front,Back\n${full}`).cards.length, 50_000);
   assert.deepEqual(parseCards(`${full}\none,more`), {
     cards: [],
-    skipped: [{line: 50_001, reason: 'rows_many'}],
+    skipped: [{line: 50_001, reason: 'rows_limit'}],
   });
   assert.equal(
     parseCards('x'.repeat(IMPORT_LIMITS.bytes + 1)).skipped[0].reason,

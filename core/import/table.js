@@ -80,7 +80,7 @@ export const readTable = (source, options = {}) => {
   }
   const all = splitRows(body, separator, rowSeparator);
   if (!all) {
-    return refused('rows_many');
+    return refused('rows_limit');
   }
 
   // Anki names its columns in the preamble, so there a first row of "front, back" is a card.
@@ -98,7 +98,10 @@ export const readTable = (source, options = {}) => {
     names.every((name, index) => cells[index]?.replace('\ufeff', '') === name);
   const rows = all.slice(headerAt + 1).filter(row => !isHeaderAgain(row));
   if (rows.length > IMPORT_LIMITS.rows) {
-    return refused('rows_many', rows[IMPORT_LIMITS.rows].line + preamble.lines);
+    return refused(
+      'rows_limit',
+      rows[IMPORT_LIMITS.rows].line + preamble.lines,
+    );
   }
   rows.forEach(row => {
     row.line += preamble.lines;

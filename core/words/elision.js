@@ -27,3 +27,7 @@ export const withElision = (first, next) =>
   /^(?:[jmtsl]e|la|que)$/.test(first) && takesElision(next)
     ? `${first.slice(0, -1)}'${next}`
     : `${first} ${next}`;
+
+/** ({lemma, pronominal?}) → the form that a dictionary or a card shows, such as "se lever". */
+export const headwordOf = ({lemma, pronominal}) =>
+  pronominal ? withElision('se', lemma) : lemma;

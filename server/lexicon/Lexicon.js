@@ -1,5 +1,5 @@
-import {TEXT_LANGUAGES, wordKey, wordsOf} from '#core/words';
-import {analyse, headwordOf} from './analyse.js';
+import {TEXT_LANGUAGES, wordKey, wordsOf, headwordOf} from '#core/words';
+import {analyse} from './analyse.js';
 import {definitionsOf} from './english/wordnet.js';
 import {expressionsAt} from './expressions.js';
 import {articlesOf} from './french/nouns.js';

@@ -5,10 +5,6 @@ import {listedPartsOfSpeech} from './meanings/wordLists.js';
 import {rankReadings} from './rank.js';
 import {remembered} from './remembered.js';
 
-/** ({lemma, pronominal?}) → the form that a dictionary or a card shows, such as "se lever". */
-export const headwordOf = ({lemma, pronominal}) =>
-  pronominal ? withElision('se', lemma) : lemma;
-
 // The word lists stand in for a frequency list: a reading that they hold is the likelier one.
 const isCommonIn = lang => (lemma, pos) =>
   listedPartsOfSpeech(lang, lemma).includes(pos) ||

@@ -1,7 +1,8 @@
+import {headwordOf} from '#core/words';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {CONTENT_DIR, readContentFolder} from '../content/files.js';
-import {analyse, headwordOf} from './analyse.js';
+import {analyse} from './analyse.js';
 import {listedMeanings} from './meanings/wordLists.js';
 
 const EXAM_FOLDERS = {en: 'exams/celpip', fr: 'exams/tcf'};

@@ -1,4 +1,4 @@
-import {headwordOf} from './analyse.js';
+import {headwordOf} from '#core/words';
 import {listedPartsOfSpeech} from './meanings/wordLists.js';
 
 const LONGEST = 5;

@@ -13,6 +13,10 @@ export const sendError = (error, request, reply) => {
     const status = statusCode === 401 || statusCode === 403 ? 404 : statusCode;
     return reply.code(status).send({message, code: CODES[status] ?? 'invalid'});
   }
+  // The caller hung up, which is no fault of ours.
+  if (error.code === 'ERR_STREAM_PREMATURE_CLOSE') {
+    return reply.code(499).send();
+  }
   // Database and parser messages quote the values that they met, so only the place is logged.
   const frames = error.stack
     ?.split('\n')

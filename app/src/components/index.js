@@ -37,3 +37,6 @@ export {default as Touchable} from './Touchable';
 export {useNow} from './useNow';
 export {useTask} from './useTask';
 export {useLeave} from './useLeave';
+export {useFittingVariant} from './useFittingVariant';
+export {useSettled} from './useSettled';
+export {useStayAwake} from './useStayAwake';

@@ -1,3 +1,4 @@
+import {CreditsScreen} from '../features/credits';
 import {CardFormScreen, DeckFormScreen} from '../features/deck-forms';
 import {DeckScreen} from '../features/decks';
 import {HomeScreen} from '../features/home';
@@ -48,5 +49,6 @@ export const screens = [
   {name: 'CardForm', path: 'card-form', component: CardFormScreen},
   {name: 'Settings', path: 'settings', component: SettingsScreen},
   {name: 'Credentials', path: 'credentials', component: CredentialsScreen},
+  {name: 'Credits', path: 'credits', component: CreditsScreen},
   ...parts.flatMap(part => part.screens),
 ];

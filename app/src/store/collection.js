@@ -62,8 +62,9 @@ export const closeCollection = async erase => {
 export const commit = action =>
   useCollectionStore.getState().device.commit(action);
 
-/** () → every standing review. It reads storage, so ask once for a screen. */
-export const readHistory = () => useCollectionStore.getState().device.history();
+/** (cardId?) → every standing review, or one card's. It reads storage, so ask once for a screen. */
+export const readHistory = cardId =>
+  useCollectionStore.getState().device.history(cardId);
 
 export const getCollection = () => useCollectionStore.getState().collection;
 

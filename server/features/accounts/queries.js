@@ -27,7 +27,8 @@ export const insertUser = (db, fields) =>
 export const updateUser = (db, id, fields) =>
   db
     .updateTable('users')
-    .set({id, ...fields})
+    // `fields` may be empty, and an update must set something.
+    .set(({ref}) => ({createdAt: ref('createdAt'), ...fields}))
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();

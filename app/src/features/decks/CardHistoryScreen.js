@@ -31,9 +31,7 @@ const CardHistoryScreen = ({route}) => {
   );
   const [reviews, setReviews] = useState(null);
   const load = useTask(async () => {
-    const own = (await readHistory()).filter(
-      review => review.cardId === cardId,
-    );
+    const own = await readHistory(cardId);
     setReviews(reviewsByCard(own).get(cardId) ?? []);
   });
   useEffect(() => {

@@ -1,8 +1,13 @@
 import {EXAMS} from '@exam-prep/core/exams';
-import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {LeaveGuard, Loading, Notice, Screen} from '../../components';
+import {
+  LeaveGuard,
+  Loading,
+  Notice,
+  Screen,
+  useStayAwake,
+} from '../../components';
 import {advance, readPaper, useSitting, useSittings} from '../attempts';
 import {PaperContext} from './PaperContext';
 import RunnerPage from './RunnerPage';
@@ -17,13 +22,8 @@ const RunnerScreen = ({navigation, route}) => {
   const isOpen = sitting?.state === 'in_progress';
   const [{paper, error}, setPaper] = useState({});
 
-  // Minutes of listening pass without a touch. A browser may refuse.
-  useEffect(() => {
-    const held = activateKeepAwakeAsync('exam').catch(() => {});
-    return () => {
-      held.then(() => deactivateKeepAwake('exam')).catch(() => {});
-    };
-  }, []);
+  // Minutes of listening pass without a touch.
+  useStayAwake('exam');
 
   useEffect(() => {
     readPaper(attemptId).then(

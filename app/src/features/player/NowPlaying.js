@@ -1,13 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
-import {Panel, Row, Segments, Text} from '../../components';
+import {Panel, Row, Segments, Text, useFittingVariant} from '../../components';
 import {colors, radius, space} from '../../config/theme';
-import {useTextScale} from '../../store/settings';
 import {progressLabel} from './labels';
-
-// The letters that a phone's line holds in each size, at a text scale of 1.
-const LINE = {card: 14, phrase: 22};
 
 /** The card that is being read, with the side that is being spoken marked. */
 const NowPlaying = ({playback}) => {
@@ -15,8 +11,7 @@ const NowPlaying = ({playback}) => {
   const state = useStore(playback.store);
   const {deck, step, status, repeat, settings} = state;
   const {front, back} = state.cards[state.index];
-  const length = front.length * useTextScale();
-  const fitting = Object.keys(LINE).find(variant => length <= LINE[variant]);
+  const fitting = useFittingVariant(front);
   const side = (name, text, lang, variant) => (
     <View
       style={[
@@ -40,7 +35,7 @@ const NowPlaying = ({playback}) => {
         </Text>
       </Row>
       <View style={styles.sides}>
-        {side('word', front, deck.frontLang, fitting ?? 'label')}
+        {side('word', front, deck.frontLang, fitting)}
         {side('meaning', back, deck.backLang, 'body')}
       </View>
       <Segments

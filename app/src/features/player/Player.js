@@ -1,19 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {IconButton, Screen} from '../../components';
+import {IconButton, Screen, useStayAwake} from '../../components';
 import Controls from './Controls';
 import FloatingCardButton from './FloatingCardButton';
 import NowPlaying from './NowPlaying';
 import PlayerNotices from './PlayerNotices';
 import PlayerSettings from './PlayerSettings';
 import {usePlayback} from './usePlayback';
-import {useStayAwake} from './useStayAwake';
 
 const Player = ({title, mode, deck, cards}) => {
   const {t} = useTranslation();
   const playback = usePlayback(mode, deck, cards);
   const state = useStore(playback.store);
-  useStayAwake(state.status === 'playing' || state.status === 'dropped');
+  useStayAwake(
+    'player',
+    state.status === 'playing' || state.status === 'dropped',
+  );
 
   return (
     <Screen

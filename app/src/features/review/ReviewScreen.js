@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, Screen, Segments, Text} from '../../components';
+import {IconButton, Screen, Segments, Text, useSettled} from '../../components';
 import {ratingColors} from '../../config/theme';
 import {tap} from '../../services/haptics';
 import {rememberActivity} from '../../store/activity';
@@ -10,7 +10,6 @@ import Summary from './Summary';
 import SwipeToRate from './SwipeToRate';
 import {useReview} from './useReview';
 import {useReviewKeys} from './useReviewKeys';
-import {useSettled} from './useSettled';
 
 const ReviewScreen = ({navigation, route}) => {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
+import {headwordOf} from '@exam-prep/core/words';
 import {useTranslation} from 'react-i18next';
 import {Panel, Text} from '../../components';
 import RuleNote from './RuleNote';
 import VerbPanel from './VerbPanel';
 import WordRow from './WordRow';
-import {dictionaryForm} from './dictionaryForm';
 
 const MOST_VARIANTS = 3;
 
@@ -25,7 +25,7 @@ const Breakdown = ({sentence, guide}) => {
             <VerbPanel
               key={index}
               token={token}
-              conjugation={guide.conjugations[dictionaryForm(token)]}
+              conjugation={guide.conjugations[headwordOf(token)]}
             />
           ),
       )}

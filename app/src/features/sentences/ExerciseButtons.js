@@ -1,24 +1,17 @@
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Row} from '../../components';
-
-// Each button takes the last one's place, so a double tap would skip a step.
-const PAUSE_MS = 300;
+import {Button, Row, useSettled} from '../../components';
 
 const ExerciseButtons = ({verdict, hasAnswer, onCheck, onJudge, onNext}) => {
   const {t} = useTranslation();
-  const [paused, setPaused] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setPaused(false), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // Each button takes the last one's place, so a double tap would skip a step.
+  const ready = useSettled(true, false);
 
   const button = (key, onPress, kind) => (
     <Button
       grow
       undimmed
       kind={kind}
-      disabled={paused}
+      disabled={!ready}
       label={t(key)}
       onPress={onPress}
     />

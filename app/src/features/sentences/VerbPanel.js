@@ -1,8 +1,8 @@
+import {headwordOf} from '@exam-prep/core/words';
 import {verbOrigin} from '@exam-prep/core/sentences';
 import {useTranslation} from 'react-i18next';
 import {Panel, Text} from '../../components';
 import {ConjugationTable} from '../word-popup';
-import {dictionaryForm} from './dictionaryForm';
 
 /** Where a verb's form comes from, and its conjugation. */
 const VerbPanel = ({token, conjugation}) => {
@@ -18,7 +18,7 @@ const VerbPanel = ({token, conjugation}) => {
   return (
     <Panel>
       <Text variant="heading" lang="fr">
-        {dictionaryForm(token)}
+        {headwordOf(token)}
       </Text>
       {!isInfinitive && (
         <Text paragraph variant="label" tone="link" lang="fr">

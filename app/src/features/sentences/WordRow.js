@@ -1,8 +1,8 @@
+import {headwordOf} from '@exam-prep/core/words';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Row, Text} from '../../components';
 import {colors, space} from '../../config/theme';
-import {dictionaryForm} from './dictionaryForm';
 
 const WordRow = ({token}) => {
   const {t} = useTranslation();
@@ -22,7 +22,7 @@ const WordRow = ({token}) => {
       </Row>
       <Row spread style={styles.line}>
         <Text variant="small" lang="fr">
-          {dictionaryForm(token)}
+          {headwordOf(token)}
         </Text>
         <Text variant="small" tone="muted">
           {facts.filter(Boolean).join(t('sentences.comma') + ' ')}

@@ -74,10 +74,10 @@ export class DeviceCollection {
     });
   }
 
-  /** () → every standing review, unsent ones included, in no order. */
-  history() {
+  /** (cardId?) → every standing review, or one card's, unsent ones included, in no order. */
+  history(cardId) {
     return this.io.exclusive(async () => {
-      const reviews = await this.snapshot.readHistory();
+      const reviews = await this.snapshot.readHistory(cardId);
       for (const {type, record} of changesOf(this.entries)) {
         if (record.undone) {
           reviews.delete(record.id);
@@ -85,7 +85,9 @@ export class DeviceCollection {
           reviews.set(record.id, reviewFromRow(reviewToRow(record)));
         }
       }
-      return [...reviews.values()];
+      return [...reviews.values()].filter(
+        review => !cardId || review.cardId === cardId,
+      );
     });
   }
 

@@ -9,8 +9,8 @@ export class RowLog {
     this.prefix = `${name}/`;
   }
 
-  /** (visit(row)) → how many rows there were. */
-  async read(visit) {
+  /** (visit(row), isWanted(segment's text)?) → how many rows were read. */
+  async read(visit, isWanted = () => true) {
     const keys = await this.storage.keys(this.prefix);
     const reads = [];
     while (keys.length > 0) {
@@ -21,7 +21,7 @@ export class RowLog {
     let count = 0;
     while (reads.length > 0) {
       for (const segment of await reads.shift()) {
-        const rows = JSON.parse(segment);
+        const rows = isWanted(segment) ? JSON.parse(segment) : [];
         rows.forEach(visit);
         count += rows.length;
       }

@@ -53,13 +53,18 @@ export class Snapshot {
     return records;
   }
 
-  /** () → Map of id → review */
-  async readHistory() {
+  /** (cardId?) → Map of id → review, of that card or of all. */
+  async readHistory(cardId) {
     const reviews = new Map();
-    await this.history.read(row =>
-      row.length > 1
-        ? reviews.set(row[0], reviewFromRow(row))
-        : reviews.delete(row[0]),
+    // A later row can take one of the card's reviews back, or hand it to another card.
+    const mentionsCard = text =>
+      [cardId, ...reviews.keys()].some(id => text.includes(id));
+    await this.history.read(
+      row =>
+        row[1] && row[1] === (cardId ?? row[1])
+          ? reviews.set(row[0], reviewFromRow(row))
+          : reviews.delete(row[0]),
+      cardId && mentionsCard,
     );
     return reviews;
   }
