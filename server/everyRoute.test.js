@@ -10,6 +10,7 @@ import {
   listRoutes,
   rowsOf,
 } from './testing/everyRoute.js';
+import {sendRecording} from './testing/exams.js';
 import {startServer} from './testing/server.js';
 
 const WORDS = 'my private words';
@@ -72,11 +73,15 @@ test("no route reads or changes another user's records", async () => {
   for (const route of routes) {
     const other = await signUp();
     await other.patch('/me', {aiConsent: true});
-    const {status, body} = await callRoute(
-      other,
-      route,
-      exampleCall(route, owner.known),
-    );
+    const {status, body} = await (route.method === 'put' &&
+    route.path.includes('/recordings/')
+      ? sendRecording(
+          other,
+          owner.known('attemptId'),
+          owner.known('itemId'),
+          Buffer.alloc(5000),
+        )
+      : callRoute(other, route, exampleCall(route, owner.known)));
     const reply = Buffer.isBuffer(body)
       ? body.toString()
       : JSON.stringify(body);

@@ -20,9 +20,9 @@ export const runCommand = (args, env) =>
     env: environment(env),
   });
 
-/** (env, args?) → {url, pid, stop(signal?)}: the real server in a process of its own. */
-export const spawnServer = async (env, args = []) => {
-  const child = spawn(process.execPath, [CLI, ...args], {
+/** (env, args?, its path?) → {url, pid, stop(signal?)}: the real server in a process of its own. */
+export const spawnServer = async (env, args = [], cli = CLI) => {
+  const child = spawn(process.execPath, [cli, ...args], {
     env: environment(env),
     stdio: ['ignore', 'pipe', 'inherit'],
   });
