@@ -1,0 +1,27 @@
+import {LEVELS} from '@exam-prep/core/words';
+import {useTranslation} from 'react-i18next';
+import {Button, Row, Text} from '../../components';
+
+const LevelList = ({onPick}) => {
+  const {t} = useTranslation();
+  const own = t('assistant.myLevel');
+  return (
+    <>
+      <Button label={own} onPress={() => onPick({text: own})} />
+      <Text tone="muted">{t('assistant.otherLevel')}</Text>
+      <Row>
+        {LEVELS.map(level => (
+          <Button
+            key={level}
+            grow
+            kind="plain"
+            label={level}
+            onPress={() => onPick({text: level, level})}
+          />
+        ))}
+      </Row>
+    </>
+  );
+};
+
+export default LevelList;
