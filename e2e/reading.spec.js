@@ -228,6 +228,7 @@ test('the reader speaks a paragraph and returns to the place', async ({
 
 test('words are reached with the keyboard', async ({page, learner}) => {
   await signIn(page, learner, CAT);
+  await word(page, 'suis').waitFor();
   await button(page, 'Read paragraph 1 aloud').focus();
   for (const key of ['Shift+Tab', 'ArrowRight', 'Enter']) {
     await page.keyboard.press(key);

@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      :focus-visible {
+        outline: 2px solid light-dark(#0a66a8, #7cd0ff);
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

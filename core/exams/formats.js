@@ -82,7 +82,7 @@ export const EXAMS = {
     sections: {
       listening: {
         sharedTimer: true,
-        parts: tcfBands([25, 30, 44, 55, 79, 100]),
+        parts: tcfBands([30, 35, 44, 55, 74, 95]),
       },
       reading: {
         sharedTimer: true,

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   indented: {paddingStart: space.lg},
-  title: {flex: 1},
+  title: {flex: 1, marginEnd: space.sm},
 });
 
 export default Header;
