@@ -34,11 +34,14 @@ export const shippedTexts = async lang => {
 };
 
 /**
- * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word whose likeliest reading has no
+ * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word with no reading that has a
  * meaning in the other language. Names, numbers and lone letters need none.
  */
 export const missingGlosses = (texts, from) => {
   const to = from === 'fr' ? 'en' : 'fr';
+  const hasMeaning = reading =>
+    listedMeanings({lemma: headwordOf(reading), pos: reading.pos, from, to})
+      .length > 0;
   const missing = new Map();
   for (const text of texts) {
     for (const {text: word, start, readings} of analyse(text, from)) {
@@ -46,11 +49,7 @@ export const missingGlosses = (texts, from) => {
       const lemma = headwordOf(readings[0]);
       const isExempt = pos === 'name' || pos === 'number' || lemma.length === 1;
       const key = `${lemma}\t${pos}`;
-      if (
-        !isExempt &&
-        !missing.has(key) &&
-        listedMeanings({lemma, pos, from, to}).length === 0
-      ) {
+      if (!isExempt && !missing.has(key) && !readings.some(hasMeaning)) {
         const end = start + word.length;
         const before = text.slice(Math.max(0, start - SNIPPET_REACH), start);
         const snippet = `${before}[${word}]${text.slice(end, end + SNIPPET_REACH)}`;

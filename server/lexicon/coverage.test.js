@@ -30,18 +30,14 @@ for (const [from, to] of [
     assert.deepEqual(faulty, []);
   });
 
-  test(
-    `every shipped ${from} word has a meaning in ${to}`,
-    {todo: true},
-    async () => {
-      const texts = await shippedTexts(from);
-      assert.ok(texts.length > 100);
-      const missing = missingGlosses(texts, from).map(({lemma}) => lemma);
-      assert.equal(
-        missing.join(' '),
-        '',
-        `Run: node scripts/missing-glosses.js ${from}`,
-      );
-    },
-  );
+  test(`every shipped ${from} word has a meaning in ${to}`, async () => {
+    const texts = await shippedTexts(from);
+    assert.ok(texts.length > 100);
+    const missing = missingGlosses(texts, from).map(({lemma}) => lemma);
+    assert.equal(
+      missing.join(' '),
+      '',
+      `Run: node scripts/missing-glosses.js ${from}`,
+    );
+  });
 }
