@@ -18,7 +18,7 @@ export const TENSES = [
 ];
 
 const IMPERSONAL = ['pastParticiple', 'presentParticiple', 'infinitive'];
-const SUBJECTS = ['je', 'tu', 'il/elle', 'nous', 'vous', 'ils/elles'];
+export const SUBJECTS = ['je', 'tu', 'il/elle', 'nous', 'vous', 'ils/elles'];
 const REFLEXIVES = ['me', 'te', 'se', 'nous', 'vous', 'se'];
 const AFTER_IMPERATIVE = [null, '-toi', null, '-nous', '-vous', null];
 const AGREEMENT = ['(e)', '(e)', '(e)', '(e)s', '(e)(s)', '(e)s'];

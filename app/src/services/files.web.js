@@ -1,4 +1,4 @@
-import {textPicker} from './pickFile';
+import {pickAsset, textPicker} from './pickFile';
 
 const DOWNLOAD_MS = 60_000;
 
@@ -12,6 +12,13 @@ export const pickTextFile = textPicker(
       reader.readAsText(file);
     }),
 );
+
+/** ({bytes, code}, media types) → the chosen File, if any. Only the web's Editor console uploads. */
+export const pickUpload = async (limit, types) => {
+  const asset = await pickAsset(limit, types);
+  URL.revokeObjectURL(asset?.uri);
+  return asset?.file;
+};
 
 export const saveTextFile = async (name, type, text) => {
   const link = document.createElement('a');

@@ -216,7 +216,7 @@ test('Tatoeba pairs come in once as drafts, and reach learners with their credit
   );
   assert.deepEqual(refusal(await send({text: 'a,b'})), [400, 'pairs_none']);
   const many = {text: 'a\n'.repeat(EDITOR_LIMITS.pairs + 1)};
-  assert.deepEqual(refusal(await send(many)), [413, 'pairs_many']);
+  assert.deepEqual(refusal(await send(many)), [413, 'pairs_limit']);
 });
 
 const upload = (type, bytes) => {

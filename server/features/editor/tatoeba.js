@@ -45,7 +45,7 @@ export const importPairs = (content, {text, frenchFirst}) => {
   const lines = text.split('\n').filter(line => line.trim());
   if (lines.length > EDITOR_LIMITS.pairs) {
     const message = `A file holds at most ${EDITOR_LIMITS.pairs} pairs. Split it.`;
-    throw new ApiError(413, 'pairs_many', message);
+    throw new ApiError(413, 'pairs_limit', message);
   }
   const drafts = lines
     .map(pairOf)

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, Screen, Text} from '../../components';
+import {EditorRow} from '../editor';
 import {Preferences} from '../onboarding';
 import {ReminderPanel} from '../reminder';
 import {SyncPanel} from '../sync-status';
@@ -10,6 +11,7 @@ const SettingsScreen = ({navigation}) => {
   const {t} = useTranslation();
   return (
     <Screen title={t('settings.title')}>
+      <EditorRow />
       <Preferences />
       <ReminderPanel />
       <SyncPanel />

@@ -1,2 +1,4 @@
+import {editorScreens} from '../../features/editor';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [...editorScreens];

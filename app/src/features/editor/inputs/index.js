@@ -1,0 +1,13 @@
+export {default as AnalysisInput} from './AnalysisInput';
+export {default as CardsInput} from './CardsInput';
+export {default as ChoiceInput} from './ChoiceInput';
+export {default as GroupInput} from './GroupInput';
+export {default as LanguageInput} from './LanguageInput';
+export {default as LinesInput} from './LinesInput';
+export {default as ListInput} from './ListInput';
+export {default as MediaInput} from './MediaInput';
+export {default as NumberInput} from './NumberInput';
+export {default as RangeInput} from './RangeInput';
+export {default as RulesInput} from './RulesInput';
+export {default as TextInput} from './TextInput';
+export {default as ToggleInput} from './ToggleInput';

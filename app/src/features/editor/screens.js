@@ -1,0 +1,2 @@
+export {default as RecordScreen} from './RecordScreen';
+export {default as RecordsScreen} from './RecordsScreen';
