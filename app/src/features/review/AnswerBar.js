@@ -1,69 +1,32 @@
-import {RATINGS, schedule} from '@exam-prep/core';
+import {useCallback, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Text, Touchable} from '../../components';
-import {
-  colors,
-  radius,
-  ratingColors,
-  shadow,
-  size,
-  space,
-} from '../../config/theme';
-import {formatInterval} from '../../services/format';
-import {useTextScale} from '../../store/settings';
-
-const FOUR_ACROSS_WIDTH = 340;
+import {colors, radius, shadow} from '../../config/theme';
+import RatingButtons from './RatingButtons';
 
 /** The four ratings keep their place while hidden, and Show answer covers exactly that space. */
 const AnswerBar = ({card, revealed, ready, onReveal, onRate}) => {
   const {t} = useTranslation();
-  const scale = useTextScale();
-  const isGrid =
-    useWindowDimensions().width / scale < FOUR_ACROSS_WIDTH || scale >= 1.8;
-  const now = new Date();
+  const latest = useRef(null);
+  latest.current = revealed && ready ? onRate : null;
+  const rate = useCallback(rating => latest.current?.(rating), []);
+  // Hidden buttons are redrawn only once the next card has been painted.
+  const drawn = useRef(null);
+  if (revealed || ready || !drawn.current) {
+    drawn.current = {card, enabled: revealed && ready};
+  }
 
   return (
     <View>
-      <View
-        aria-hidden={!revealed}
-        style={[
-          styles.ratings,
-          isGrid && styles.grid,
-          !revealed && styles.hidden,
-        ]}>
-        {RATINGS.map(rating => {
-          const name = t(`rating.${rating}`);
-          const interval = revealed
-            ? formatInterval(schedule(card, rating, now).intervalDays)
-            : name;
-          return (
-            <Touchable
-              undimmed
-              key={rating}
-              aria-label={`${name}, ${interval}`}
-              disabled={!revealed || !ready}
-              style={[
-                styles.button,
-                isGrid ? styles.half : styles.quarter,
-                {backgroundColor: ratingColors[rating]},
-              ]}
-              onPress={() => onRate(rating)}>
-              <Text center variant="label" tone="onAccent" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text center variant="small" tone="onAccent" numberOfLines={1}>
-                {interval}
-              </Text>
-            </Touchable>
-          );
-        })}
+      <View aria-hidden={!revealed} style={!revealed && styles.hidden}>
+        <RatingButtons {...drawn.current} onRate={rate} />
       </View>
       {!revealed && (
         <Touchable
           undimmed
           disabled={!ready}
-          style={[styles.button, styles.reveal]}
+          style={styles.reveal}
           onPress={onReveal}>
           <Text center variant="button" tone="onAccent">
             {t('review.showAnswer')}
@@ -75,18 +38,13 @@ const AnswerBar = ({card, revealed, ready, onReveal, onRate}) => {
 };
 
 const styles = StyleSheet.create({
-  ratings: {flexDirection: 'row', gap: 6},
-  grid: {flexWrap: 'wrap'},
   hidden: {opacity: 0},
-  button: {
-    minHeight: size.button + space.sm,
-    paddingVertical: space.xs,
+  reveal: {
+    ...StyleSheet.absoluteFillObject,
     borderRadius: radius.button,
+    backgroundColor: colors.action,
     ...shadow,
   },
-  quarter: {flex: 1},
-  half: {flexGrow: 1, width: '45%'},
-  reveal: {...StyleSheet.absoluteFillObject, backgroundColor: colors.action},
 });
 
 export default AnswerBar;
