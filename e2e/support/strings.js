@@ -1,28 +1,16 @@
-import {existsSync, readFileSync, readdirSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import {createInstance} from 'i18next';
-
-const LOCALES = new URL('../../app/src/locales/', import.meta.url);
 
 /** (interface language) → its t(key, values), to find a control by name in any language. */
 export const stringsFor = (lng = 'en') => {
+  const file = new URL(`../../app/src/locales/${lng}.json`, import.meta.url);
   const i18n = createInstance();
   i18n.init({
     lng,
-    resources: {},
+    resources: {[lng]: {translation: JSON.parse(readFileSync(file))}},
     initAsync: false,
     showSupportNotice: false,
     interpolation: {escapeValue: false},
   });
-  const parts = existsSync(new URL('parts', LOCALES))
-    ? readdirSync(new URL('parts', LOCALES))
-    : [];
-  for (const folder of ['', ...parts.map(part => `parts/${part}/`)]) {
-    i18n.addResourceBundle(
-      lng,
-      'translation',
-      JSON.parse(readFileSync(new URL(`${folder}${lng}.json`, LOCALES))),
-      true,
-    );
-  }
   return i18n.t;
 };

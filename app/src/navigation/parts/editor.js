@@ -1,4 +1,0 @@
-import {editorScreens} from '../../features/editor';
-
-export const tabs = [];
-export const screens = [...editorScreens];
