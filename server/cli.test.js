@@ -54,3 +54,21 @@ test('the stand-in serves from memory, says its AI is fake, and obeys its switch
   assert.equal((await learner.get('/me')).body.quota.limit, 3);
   assert.deepEqual(await readdir(database.env.DATA_DIR), []);
 });
+
+test("the stand-in's assistant answers every kind of message, marked as fake", async t => {
+  const server = await spawnServer({}, ['stand-in']);
+  t.after(() => server.stop());
+  const {token} = (
+    await httpCaller(server.url).post('/auth/signup', {deviceKey: randomUUID()})
+  ).body;
+  const learner = httpCaller(server.url, token);
+  await learner.patch('/me', {aiConsent: true});
+
+  for (const skill of [undefined, 'explain', 'deck', 'correct', 'quiz']) {
+    const {body} = await learner.post('/assistant/messages', {
+      skill,
+      text: 'volcans sous-marins',
+    });
+    assert.match(JSON.stringify(body), /\[Fake AI\]/, skill);
+  }
+});
