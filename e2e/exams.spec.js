@@ -302,9 +302,7 @@ test('learning mode has no timer, and has translations and tappable words', asyn
   await expect(
     text(page, items[0].translations.fa.split('\n')[0]),
   ).toBeVisible();
-  await expect(
-    text(page, sets[0].passageTranslation.split('\n')[0]),
-  ).toBeVisible();
+  await expect(text(page, sets[0].passageTranslation)).toBeVisible();
   await expect(page.getByRole('timer')).toHaveCount(0);
   await text(page, sets[0].passage.match(/\p{L}{4,}/u)[0], {exact: true})
     .first()
