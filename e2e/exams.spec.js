@@ -304,7 +304,9 @@ test('learning mode has no timer, and has translations and tappable words', asyn
   ).toBeVisible();
   await expect(text(page, sets[0].passageTranslation)).toBeVisible();
   await expect(page.getByRole('timer')).toHaveCount(0);
-  await text(page, sets[0].passage.match(/\p{L}{4,}/u)[0], {exact: true})
+  await text(page, sets[0].passage.match(/(?<= )\p{L}{4,}(?= )/u)[0], {
+    exact: true,
+  })
     .first()
     .click();
   await expect(page.getByRole('dialog')).toBeVisible();
