@@ -2,6 +2,7 @@ import {DAY_MS} from '#core';
 import {push, reviewRecord} from '../server/testing/records.js';
 import {spawnServer} from '../server/testing/process.js';
 import {
+  THREE_WORDS,
   button,
   dueCount,
   expect,
@@ -14,12 +15,6 @@ import {
   test,
   text,
 } from './support/index.js';
-
-const WORDS = [
-  ['pain', 'bread'],
-  ['eau', 'water'],
-  ['lait', 'milk'],
-];
 
 const addCard = async (page, front, back) => {
   await field(page, 'Front').fill(front);
@@ -80,7 +75,7 @@ test('check 2: three new cards are three due on Deck, Study and Home', async ({
   learner,
 }) => {
   await signIn(page, learner);
-  await makeDeck(page, WORDS);
+  await makeDeck(page, THREE_WORDS);
   await expectDueEverywhere(page, '3');
 });
 
@@ -88,7 +83,7 @@ test('check 3: Good on a new card makes it due tomorrow and lowers the count', a
   page,
   learner,
 }) => {
-  const {deck} = await learner.addDeck(WORDS);
+  const {deck} = await learner.addDeck(THREE_WORDS);
   await signIn(page, learner, `deck/${deck.id}`);
   await press(page, 'Review');
   await rate(page, 'Good');
@@ -108,7 +103,7 @@ test('check 4: Again brings a review card back in 10 minutes, with a lapse and l
   page,
   learner,
 }) => {
-  const {cards} = await learner.addDeck(WORDS.slice(0, 1));
+  const {cards} = await learner.addDeck(THREE_WORDS.slice(0, 1));
   await push(learner, 'reviews', [
     reviewRecord(cards[0], 'good', Date.now() - 2 * DAY_MS),
   ]);
@@ -139,7 +134,7 @@ test('a newcomer signs up, reviews, and finds it all after the server restarts',
   await page.getByLabel('Email').fill(account.email);
   await page.getByLabel('Password').fill(account.password);
   await press(page, 'Create account');
-  await makeDeck(page, WORDS);
+  await makeDeck(page, THREE_WORDS);
   await press(page, 'Review');
   await rate(page, 'Good');
   await expect(text(page, '2 of 3')).toBeVisible();
@@ -184,7 +179,7 @@ test('a card is moved and deleted, a deck renamed and deleted, and deleting is u
   page,
   learner,
 }) => {
-  const {deck} = await learner.addDeck(WORDS);
+  const {deck} = await learner.addDeck(THREE_WORDS);
   await learner.addDeck([], {name: 'Drinks'});
   await signIn(page, learner, `deck/${deck.id}`);
   await press(page, /^eau/);
@@ -214,7 +209,7 @@ test('a card is moved and deleted, a deck renamed and deleted, and deleting is u
 });
 
 test('the count moves on at midnight with no tap', async ({page, learner}) => {
-  const {cards} = await learner.addDeck(WORDS);
+  const {cards} = await learner.addDeck(THREE_WORDS);
   await push(learner, 'reviews', [reviewRecord(cards[0], 'good')]);
   await page.clock.install();
   await signIn(page, learner);

@@ -1,32 +1,17 @@
 import {
-  LOOKS,
+  AWKWARD_WORDS,
   button,
-  checkLook,
   expect,
-  newLearner,
   openTab,
   press,
   signIn,
-  stringsFor,
-  test,
+  testEveryLook,
 } from './support/index.js';
 
-const WORDS = [
-  ['le déménagement', 'moving house', 'Le déménagement est prévu samedi.'],
-  ['Ça va ?', 'حالت چطور است؟'],
-  ['un bail', 'a lease'],
-];
-
-for (const {name, settings, viewport} of LOOKS) {
-  test(`the card screens are whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    const learner = await newLearner(server.url, settings);
-    await learner.addDeck(WORDS, {name: 'Logement'});
-    await page.setViewportSize(viewport);
-    const look = screen => checkLook(page, `${screen}-${name}`);
+testEveryLook(
+  'the card screens are whole and accessible',
+  async ({page, learner, t, look}) => {
+    await learner.addDeck(AWKWARD_WORDS, {name: 'Logement'});
     const visit = async (label, screen) => {
       await press(page, label);
       await look(screen);
@@ -52,7 +37,7 @@ for (const {name, settings, viewport} of LOOKS) {
     await expect(button(page, t('common.done'))).toBeEnabled();
     await look('review-summary');
 
-    await page.goto(`${server.url}/app/settings`);
+    await page.goto(`${learner.url}/app/settings`);
     await visit(t('account.changePassword'), 'credentials');
     await visit(t('settings.credits'), 'credits');
     await press(page, t('account.delete'));
@@ -68,5 +53,5 @@ for (const {name, settings, viewport} of LOOKS) {
     await look('onboarding');
     await press(page, new RegExp(`^${t('preferences.nativeLang')}`));
     await look('languages');
-  });
-}
+  },
+);

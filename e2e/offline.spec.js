@@ -1,4 +1,5 @@
 import {
+  THREE_WORDS,
   button,
   dueCount,
   expect,
@@ -11,19 +12,13 @@ import {
   text,
 } from './support/index.js';
 
-const WORDS = [
-  ['pain', 'bread'],
-  ['eau', 'water'],
-  ['lait', 'milk'],
-];
-
 const reviewCount = learner =>
   expect.poll(async () => (await learner.pull()).reviews.length, {
     timeout: 40_000,
   });
 
 const startOffline = async (page, learner) => {
-  await learner.addDeck(WORDS);
+  await learner.addDeck(THREE_WORDS);
   await signIn(page, learner);
   await readyForOffline(page);
   await page.context().setOffline(true);
@@ -74,7 +69,7 @@ test('a captive portal counts as offline, and loses nothing', async ({
   context,
   learner,
 }) => {
-  await learner.addDeck(WORDS);
+  await learner.addDeck(THREE_WORDS);
   await signIn(page, learner);
   await context.route(/\/(reviews|changes|me)\b/, route =>
     route.fulfill({contentType: 'text/html', body: '<h1>Free Wi-Fi</h1>'}),

@@ -1,4 +1,5 @@
 import {
+  THREE_WORDS,
   button,
   dueCount,
   expect,
@@ -11,13 +12,7 @@ import {
   text,
 } from './support/index.js';
 
-const WORDS = [
-  ['pain', 'bread'],
-  ['eau', 'water'],
-  ['lait', 'milk'],
-];
-
-const review = async (page, learner, words = WORDS, deck) => {
+const review = async (page, learner, words = THREE_WORDS, deck) => {
   await learner.addDeck(words, deck);
   await signIn(page, learner, 'review');
   await button(page, 'Show answer').waitFor();
@@ -94,7 +89,7 @@ test('at scale 2.0 the buttons are a 2×2 grid', async ({page, server}) => {
 });
 
 test('a whole review takes only a keyboard', async ({page, learner}) => {
-  await learner.addDeck(WORDS);
+  await learner.addDeck(THREE_WORDS);
   await signIn(page, learner, 'home');
   const tabTo = name =>
     expect(async () => {
@@ -151,7 +146,7 @@ test('waiting cards say when they return, and can be reviewed now', async ({
   page,
   learner,
 }) => {
-  await review(page, learner, WORDS.slice(0, 1));
+  await review(page, learner, THREE_WORDS.slice(0, 1));
   await rate(page, 'Again');
   await press(page, 'Done');
   await expect(dueCount(page)).toHaveText('1');

@@ -1,6 +1,7 @@
 import {join} from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import {test} from './fixtures.js';
 
 /** The texts that run off the side of the window or out of their own box. */
 const cutOffTexts = page =>
@@ -55,4 +56,29 @@ export const LOOKS = [
     settings: {uiLang: 'fr'},
     viewport: {width: 1280, height: 800},
   },
+  {
+    name: 'ar-dark',
+    settings: {uiLang: 'ar', nativeLang: 'ar'},
+    viewport: {width: 320, height: 640},
+    colorScheme: 'dark',
+  },
 ];
+
+/**
+ * Declares a test once for each look. Beside the usual fixtures, `body` may ask for `settings`
+ * (a learner's), `t` (that language's strings) and `look(screen name)`, which is `checkLook`.
+ */
+export const testEveryLook = (title, body) => {
+  for (const {name, settings, viewport, colorScheme = 'light'} of LOOKS) {
+    test.describe(name, () => {
+      test.use({
+        settings,
+        viewport,
+        colorScheme,
+        look: ({page}, provide) =>
+          provide(screen => checkLook(page, `${screen}-${name}`)),
+      });
+      test(title, body);
+    });
+  }
+};
