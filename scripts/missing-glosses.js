@@ -1,5 +1,5 @@
 // usage: node scripts/missing-glosses.js fr|en
-// Prints "lemma, pos, snippet" for each word of the starter content that has no meaning yet.
+// Prints "lemma, pos, snippet" for each word of the starter content whose first reading has no meaning.
 //
 // Add "lemma<tab>pos<tab>meaning; meaning" to a file in content/glossary/fr-en/ or en-fr/.
 // Verbs are bare ("eat", "manger", "se lever") and nouns have no article. Where the snippet shows

@@ -98,15 +98,17 @@ export class Lexicon {
       isUnknown && likeliest.lemma.includes('-')
         ? analyse(likeliest.lemma.replaceAll('-', ' '), pair.from)
         : [];
-    const [first, ...rest] = [
-      likeliest,
-      ...expressionsAt(text, pair.from, words, index),
-      ...others,
-      ...parts.map(part => part.readings[0]),
-    ].map(reading => this.entry(reading, pair));
+    const entriesOf = readings =>
+      readings.map(reading => this.entry(reading, pair)).filter(isExplained);
+    const first = this.entry(likeliest, pair);
+    const expressions = entriesOf(expressionsAt(text, pair.from, words, index));
+    // "Juste" has no meaning of its own in "au juste".
+    const leading = isExplained(first)
+      ? [first, ...expressions]
+      : [...expressions, ...(isUnknown ? [] : [first])];
     return [
-      ...(isUnknown && !isExplained(first) ? [] : [first]),
-      ...rest.filter(isExplained),
+      ...leading,
+      ...entriesOf([...others, ...parts.map(part => part.readings[0])]),
     ].slice(0, MAX_ENTRIES);
   }
 

@@ -1,15 +1,11 @@
 import {headwordOf} from '#core/words';
-import {existsSync} from 'node:fs';
-import {join} from 'node:path';
-import {CONTENT_DIR, readContentFolder} from '../content/files.js';
+import {readContentFolder} from '../content/files.js';
 import {analyse} from './analyse.js';
+import {expressionsAt} from './expressions.js';
 import {listedMeanings} from './meanings/wordLists.js';
 
 const EXAM_FOLDERS = {en: 'exams/celpip', fr: 'exams/tcf'};
 const SNIPPET_REACH = 35;
-
-const recordsIn = folder =>
-  existsSync(join(CONTENT_DIR, folder)) ? readContentFolder(folder) : [];
 
 const examTexts = ({passage, recordings, items}) => [
   passage,
@@ -21,9 +17,9 @@ const examTexts = ({passage, recordings, items}) => [
 
 /** ('en' | 'fr') → every text of the starter content in which a learner can tap a word. */
 export const shippedTexts = async lang => {
-  const stories = await recordsIn('stories');
-  const sentences = await recordsIn('sentences');
-  const examSets = await recordsIn(EXAM_FOLDERS[lang]);
+  const stories = await readContentFolder('stories');
+  const sentences = await readContentFolder('sentences');
+  const examSets = await readContentFolder(EXAM_FOLDERS[lang]);
   return [
     ...stories
       .filter(story => story.lang === lang)
@@ -34,8 +30,8 @@ export const shippedTexts = async lang => {
 };
 
 /**
- * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word with no reading that has a
- * meaning in the other language. Names, numbers and lone letters need none.
+ * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word whose likeliest reading has no
+ * meaning in the other language, alone or in an expression. Names, numbers and lone letters need none.
  */
 export const missingGlosses = (texts, from) => {
   const to = from === 'fr' ? 'en' : 'fr';
@@ -44,12 +40,16 @@ export const missingGlosses = (texts, from) => {
       .length > 0;
   const missing = new Map();
   for (const text of texts) {
-    for (const {text: word, start, readings} of analyse(text, from)) {
+    const words = analyse(text, from);
+    for (const [index, {text: word, start, readings}] of words.entries()) {
       const {pos} = readings[0];
       const lemma = headwordOf(readings[0]);
       const isExempt = pos === 'name' || pos === 'number' || lemma.length === 1;
       const key = `${lemma}\t${pos}`;
-      if (!isExempt && !missing.has(key) && !readings.some(hasMeaning)) {
+      const isExplained =
+        hasMeaning(readings[0]) ||
+        expressionsAt(text, from, words, index).some(hasMeaning);
+      if (!isExempt && !isExplained && !missing.has(key)) {
         const end = start + word.length;
         const before = text.slice(Math.max(0, start - SNIPPET_REACH), start);
         const snippet = `${before}[${word}]${text.slice(end, end + SNIPPET_REACH)}`;

@@ -16,6 +16,12 @@ test('a word with no meaning is reported, and a name or a number is not', () => 
   );
 });
 
+test('a meaning under a less likely reading does not count', () => {
+  const lemmas = text => missingGlosses([text], 'fr').map(({lemma}) => lemma);
+  assert.deepEqual(lemmas('Il a un livre.'), []);
+  assert.deepEqual(lemmas('Il table sur un livre.'), ['tabler']);
+});
+
 for (const [from, to] of [
   ['fr', 'en'],
   ['en', 'fr'],
@@ -30,7 +36,7 @@ for (const [from, to] of [
     assert.deepEqual(faulty, []);
   });
 
-  test(`every shipped ${from} word has a meaning in ${to}`, async () => {
+  test(`every shipped ${from} word has a meaning in ${to} under its first reading`, async () => {
     const texts = await shippedTexts(from);
     assert.ok(texts.length > 100);
     const missing = missingGlosses(texts, from).map(({lemma}) => lemma);

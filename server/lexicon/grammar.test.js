@@ -46,12 +46,30 @@ test('the sentence decides between French readings', () => {
     ['Nous vous [aimons].', 'aimer verb'],
     ['Je vais me [coucher].', 'se coucher verb'],
     ['[Asseyez]-vous.', "s'asseoir verb"],
+    ['Il est un peu [gros].', 'gros adjective'],
+    ['Il vient le [plus] souvent à pied.', 'plus adverb'],
+    ['Il mange de [moins] en moins.', 'moins adverb'],
+    ['Je le dis à la [patiente] qui attend.', 'patiente noun'],
+    ['Je refuse de leur [parler] de lui.', 'parler verb'],
+    ['Ce que nous jetons [est] encore bon.', 'être verb'],
+    ['Quel [est] le but ?', 'être verb'],
+    ['Voici le livre [que] je lis.', 'que pronoun'],
+    ['Il est plus grand [que] moi.', 'que conjunction'],
+    ['[Or], il pleuvait.', 'or conjunction'],
+    ['[Après], je dors.', 'après adverb'],
+    ['Et [la] voilà partie.', 'le pronoun'],
+    ['Il comprend [tout].', 'tout pronoun'],
+    ['Elle est [toute] petite.', 'tout adverb'],
+    ['Il a des [remords].', 'remords noun'],
+    ['[Rose] habitait ici.', 'Rose name'],
+    ['Elle cueille une [rose].', 'rose noun'],
   ]);
 });
 
 test("the sentence decides a verb's tense and person", () => {
   for (const [marked, tense, person] of [
     ['Je [parle].', 'present', 0],
+    ['Elle [choisit] un dessert.', 'present', 2],
     ['Ma mère [parle].', 'present', 2],
     ['Il faut que tu [parles].', 'subjunctive', 1],
     ['Nous avons déjà [mangé].', 'compoundPast', 3],
@@ -76,6 +94,16 @@ test('the sentence decides between English readings', () => {
     ["My [sister's] car is red.", 'sister noun'],
     ['Who is [Bill]?', 'Bill name'],
     ['Come on [Monday].', 'monday noun'],
+    ['Are you [Bill]?', 'Bill name'],
+    ['Are you [free] on Saturday?', 'free adjective'],
+    ['Do you [like] coffee?', 'like verb'],
+    ['What [will] the woman do?', 'will verb'],
+    ['Why does the farm [use] tubes?', 'use verb'],
+    ['[That] makes sense.', 'that pronoun'],
+    ['She says [that] there was a fire.', 'that conjunction'],
+    ['People [sign] up for it.', 'sign verb'],
+    ['It could affect his travel [plans].', 'plan noun'],
+    ['I can hire an [assistant] tomorrow.', 'assistant noun'],
   ]);
 });
 

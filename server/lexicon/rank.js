@@ -3,6 +3,8 @@ import {tokenize, wordKey} from '#core/words';
 const CAPITALISED = /^\p{Lu}/u;
 const HYPHEN = /^-(t-)?$/;
 const SENTENCE_MARK = /[.!?…:«“"—\n]/;
+// A path that costs this much more than the best is given up.
+const BEAM = 9;
 
 // Punctuation and figures between two words take part as words of their own.
 const markRoles = gap =>
@@ -48,8 +50,33 @@ const stepsOf = (text, lang, readingsOf) => {
   return [...steps, {readings: [{role: 'START', cost: 0}]}];
 };
 
-const cheapest = paths =>
-  paths.reduce((best, path) => (path.cost < best.cost ? path : best));
+// An adverb is looked through, so its reading alone does not tell two paths apart: the cheapest
+// is kept for each role that can come before it.
+const extend = (paths, {word, readings}, grammar) => {
+  const candidates = readings
+    .flatMap(reading =>
+      paths.map(previous => ({
+        previous,
+        reading,
+        cost:
+          previous.cost +
+          reading.cost +
+          grammar.cost(previous.context, reading, word),
+      })),
+    )
+    .sort((a, b) => a.cost - b.cost);
+  const kept = [];
+  for (const {previous, reading, cost} of candidates) {
+    const isBeaten = path =>
+      path.reading === reading &&
+      path.previous.context.role === previous.context.role;
+    if (cost < candidates[0].cost + BEAM && !kept.some(isBeaten)) {
+      const context = grammar.advance(previous.context, reading, word);
+      kept.push({previous, reading, cost, context});
+    }
+  }
+  return kept;
+};
 
 /**
  * Finds the cheapest sequence of readings (Viterbi). A grammar is {readingsOf(word), opening,
@@ -58,26 +85,12 @@ const cheapest = paths =>
  */
 export const rankReadings = (text, lang, grammar) => {
   const steps = stepsOf(text, lang, grammar.readingsOf);
-  let paths = [{cost: 0, context: grammar.opening}];
-  for (const {word, readings} of steps) {
-    const earlier = paths;
-    paths = readings.map(reading => {
-      const {cost, previous} = cheapest(
-        earlier.map(path => ({
-          previous: path,
-          cost:
-            path.cost +
-            reading.cost +
-            grammar.cost(path.context, reading, word),
-        })),
-      );
-      const context = grammar.advance(previous.context, reading, word);
-      return {cost, previous, reading, context};
-    });
-  }
+  let [path] = steps.reduce(
+    (paths, step) => extend(paths, step, grammar),
+    [{cost: 0, context: grammar.opening}],
+  );
 
   const words = [];
-  let path = paths[0];
   for (const {word, readings} of steps.reverse()) {
     if (word) {
       const others = readings

@@ -1,15 +1,8 @@
-import {TENSES} from '#core/words';
 import {analyse} from '../../lexicon/index.js';
 import {spotRules} from './spotRules.js';
 
-// "Il finit" is also a simple past, but a learner's sentence means the present.
-const commonestForm = (forms = []) =>
-  forms.toSorted(
-    (a, b) => TENSES.indexOf(a.tense) - TENSES.indexOf(b.tense),
-  )[0];
-
 const tokenOf = (lexicon, {text, readings: [reading]}) => {
-  const form = commonestForm(reading.forms);
+  const form = reading.forms?.[0];
   const {meanings} = lexicon.entry(reading, {from: 'fr', to: 'en'});
   return {
     surface: text,

@@ -22,6 +22,8 @@ export const FUNCTION_WORDS = functionWordTable([
     'mine his this that these those which what some all both each',
     1,
   ],
+  ['pronoun', 'SUBJ', 'this that these those what which', 1.5],
+  ['pronoun', 'SUB', 'what which', 1],
   ['verb', 'BE', 'be:be,am,is,are,was,were,been,being'],
   ['verb', 'HAVE', 'have:have,has,had,having'],
   ['verb', 'MODAL', 'can could may might must shall should will would ought'],
@@ -59,14 +61,15 @@ export const FUNCTION_WORDS = functionWordTable([
     'SUB',
     'that if because although though while whereas whether unless when whenever than as',
   ],
+  ['adverb', 'SUBJ', 'there', 1],
   ['adverb', 'SUB', 'where wherever why how'],
   [
     'adverb',
     'ADV',
     `not never very too also so then there here now just only even still yet already always often
-    again ever up down out off away else more most yes please`,
+    again ever up down out off away back else more most yes please today tomorrow yesterday tonight`,
   ],
-  ['adverb', 'ADV', 'no much either', 2],
+  ['adverb', 'ADV', 'no much either', 1.5],
 ]);
 
 const NUMBER =

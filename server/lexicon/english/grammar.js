@@ -34,15 +34,78 @@ const follows = costTable(
   8,
 );
 
-const cost = (context, {role}) =>
-  follows(context.role, role) +
-  (context.afterAdverb ? ({NOUN: 1.5, ADJ: -0.7}[role] ?? 0) : 0);
+const SUBJECT = /^(SUBJ|NOUN|NAME|PRO)$/;
+const VERB = /^(BASE|PAST|ING|VERBS|BE|HAVE|DO|MODAL)$/;
 
-// An adverb is looked through: "has never seen".
-const advance = (context, {role}) =>
-  role === 'ADV'
-    ? {role: context.role, afterAdverb: true}
-    : {role: /^(BASE|PAST|ING|VERBS)$/.test(role) ? 'VERB' : role};
+const orderCost = (context, role) => {
+  const direct = follows(context.role, role);
+  if (!context.owesVerb) {
+    return direct;
+  }
+  // "Does the farm use tubes?": the subject comes next, and then a bare verb.
+  if (SUBJECT.test(context.role)) {
+    return /^(BASE|BE|HAVE|DO)$/.test(role) ? 0 : direct + 2;
+  }
+  return /^(MODAL|DO)$/.test(context.role)
+    ? Math.min(direct, follows('SUB', role))
+    : direct;
+};
+
+const agreementCost = (context, {role, lemma}) => {
+  if (context.role === 'NOUN' && !context.owesVerb) {
+    const costs = context.plural ? {BASE: -1, VERBS: 3, NOUN: 1.5} : {BASE: 1};
+    // A clause has one conjugated verb: "more local repair shops".
+    const second = context.hasVerb && /^(BASE|VERBS)$/.test(role) ? 1 : 0;
+    return (costs[role] ?? 0) + second;
+  }
+  if (
+    context.role === 'DET' &&
+    context.lemma === 'that' &&
+    role === 'NUM' &&
+    lemma !== 'one'
+  ) {
+    // "found that eighteen tickets…"
+    return 2;
+  }
+  // After "a" or "the", an adjective waits for its noun.
+  return context.owesNoun && !/^(NOUN|NAME|ADJ|NUM|COMMA|AND)$/.test(role)
+    ? 1
+    : 0;
+};
+
+const cost = (context, reading, word) =>
+  orderCost(context, reading.role) +
+  agreementCost(context, reading) +
+  (word?.capitalised && !word.opensSentence && VERB.test(reading.role)
+    ? 3
+    : 0) +
+  (context.afterAdverb ? ({NOUN: 1.5, ADJ: -0.7}[reading.role] ?? 0) : 0);
+
+const advance = (context, {role, lemma, plural}, word) => {
+  // An adverb is looked through ("has never seen"), and so is the subject of "are you free?".
+  if (role === 'ADV') {
+    return {...context, afterAdverb: true};
+  }
+  if (role === 'SUBJ' && context.role === 'BE' && context.asks) {
+    return {role: 'BE', hasVerb: true};
+  }
+  const isVerb = VERB.test(role);
+  const asks =
+    isVerb && word.inQuestion && /^(START|SUB|AND|COMMA)$/.test(context.role);
+  return {
+    role: /^(BASE|PAST|ING|VERBS)$/.test(role) ? 'VERB' : role,
+    lemma,
+    plural,
+    asks,
+    hasVerb: isVerb
+      ? role !== 'ING'
+      : context.hasVerb && !/^(START|SUB|COMMA|AND)$/.test(role),
+    owesNoun: role === 'ADJ' && (context.role === 'DET' || context.owesNoun),
+    owesVerb: isVerb
+      ? asks && /^(MODAL|DO)$/.test(role)
+      : context.owesVerb && role !== 'START',
+  };
+};
 
 /** (isCommon(lemma, pos)) → the English grammar for `rankReadings`. */
 export const englishGrammar = isCommon => ({

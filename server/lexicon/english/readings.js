@@ -1,4 +1,5 @@
 import {createRequire} from 'node:module';
+import {favourCommon} from '../favourCommon.js';
 import {listedSpelling} from '../meanings/wordLists.js';
 import {FUNCTION_WORDS, isNumberWord} from './functionWords.js';
 import {isOrdinaryWord, sensesOf} from './wordnet.js';
@@ -30,7 +31,7 @@ const ENDINGS = {
   adverb: [],
 };
 const ROLES = {noun: 'NOUN', adjective: 'ADJ', adverb: 'ADV'};
-const UNCOMMON = 1;
+const UNCOMMON = {alone: 1, besideCommon: 2.5};
 
 const irregularLemma = (key, pos) =>
   pos !== 'adverb' && require(`wink-lexicon/src/wn-${pos}-exceptions.js`)[key];
@@ -59,17 +60,16 @@ const openReadings = (key, isCommon) =>
   Object.keys(ENDINGS).flatMap(pos =>
     lemmasOf(key, pos).flatMap(lemma => {
       const senses = sensesOf(lemma, pos);
-      const common = isCommon(lemma, pos);
-      if (senses.length === 0 && !common) {
+      if (senses.length === 0 && !isCommon(lemma, pos)) {
         return [];
       }
       const uses = senses.reduce((sum, sense) => sum + sense.uses, 0);
       const roles = pos === 'verb' ? verbRoles(key, lemma) : [ROLES[pos]];
       // A lemma's uses are shared among its forms.
       const inflected = lemma === key ? 0 : pos === 'adjective' ? 2 : 1;
-      const cost =
-        5 - 0.7 * Math.log(1 + uses) + inflected + (common ? 0 : UNCOMMON);
-      return roles.map(role => ({lemma, pos, role, cost}));
+      const cost = 5 - 0.7 * Math.log(1 + uses) + inflected;
+      const plural = pos === 'noun' && (lemma !== key || key === 'people');
+      return roles.map(role => ({lemma, pos, role, cost, plural}));
     }),
   );
 
@@ -107,12 +107,14 @@ export const englishReadings = (word, isCommon) => {
   }
 
   // WordNet would also read "in" as inch and "it" as information technology.
-  const open = openReadings(key, isCommon)
-    .filter(({lemma, pos}) => closed.length === 0 || isCommon(lemma, pos))
-    .map(reading => ({
-      ...reading,
-      cost: reading.cost + (closed.length > 0 ? 0.5 : 0),
-    }));
+  const open = favourCommon(
+    openReadings(key, isCommon).filter(
+      ({lemma, pos}) => closed.length === 0 || isCommon(lemma, pos),
+    ),
+    isCommon,
+    UNCOMMON,
+    closed.length > 0 ? 0.5 : 0,
+  );
   const readings = [...closed, ...open];
   if (
     capitalised &&

@@ -26,6 +26,9 @@ export const FUNCTION_WORDS = functionWordTable([
   ['pronoun', 'OBJ', "le:le,la,l',les leur en", 1.5],
   ['pronoun', 'QUI', 'qui'],
   ['pronoun', 'QUI', "que:que,qu'", 1.5],
+  ['pronoun', 'SUB', "que:que,qu'", 1],
+  ['determiner', 'QUI', 'quel:quel,quelle,quels,quelles', 1],
+  ['pronoun', 'OBJ', 'tout rien', 2.5],
   [
     'pronoun',
     'SUB',
@@ -44,7 +47,7 @@ export const FUNCTION_WORDS = functionWordTable([
     'pronoun',
     'PRO',
     `elle elles nous vous ça cela ce personne tout:tout,tous,toutes plusieurs aucun:aucun,aucune
-    certains:certains,certaines`,
+    certains:certains,certaines nul`,
     1.5,
   ],
   [
@@ -59,10 +62,11 @@ export const FUNCTION_WORDS = functionWordTable([
     'ADV',
     `pas plus jamais très trop bien moins aussi assez peu beaucoup toujours encore déjà ici là
     alors ainsi puis donc non oui ci hier demain aujourd'hui maintenant souvent presque tant
-    autant plutôt ensuite enfin mieux vite loin tard tôt cependant pourtant longtemps`,
+    autant plutôt ensuite enfin mieux vite loin tard tôt cependant pourtant longtemps près ailleurs`,
   ],
-  ['adverb', 'ADV', 'si', 1.5],
-  ['adverb', 'ADV', 'tout', 3],
+  ['adverb', 'ADV', 'si', 1.2],
+  ['adverb', 'ADV', 'tout:tout,toute,toutes', 3],
+  ['adverb', 'ALONE', 'après avant depuis devant derrière', 1],
   ['adverb', 'SUB', 'où comment pourquoi combien'],
   [
     'conjunction',
@@ -72,13 +76,15 @@ export const FUNCTION_WORDS = functionWordTable([
   ],
   ['conjunction', 'SI', "si:s'"],
   ['conjunction', 'AND', 'et ou mais ni'],
-  ['conjunction', 'AND', 'or soit', 2],
+  ['conjunction', 'AND', 'or', 1],
+  ['conjunction', 'AND', 'soit', 2],
   [
     'preposition',
     'PREP',
     `de:de,d' à pour par sans dans sur sous avec chez vers entre contre depuis pendant avant après
-    devant derrière selon parmi malgré dès jusque:jusque,jusqu' durant envers sauf voici voilà afin quant`,
+    devant derrière selon parmi malgré dès jusque:jusque,jusqu' durant envers sauf afin quant`,
   ],
+  ['preposition', 'VOICI', 'voici voilà'],
   ['preposition', 'EN', 'en'],
 ]);
 

@@ -1,10 +1,11 @@
+import {TENSES} from '#core/words';
 import {costTable, wordSet} from '../tables.js';
 import {nounGender} from './nouns.js';
 import {frenchReadings} from './readings.js';
 import {isAlwaysPronominal, takesEtre} from './verbs.js';
 
 const NOUN_PHRASE = 'DET 1, ALL 3, PREPDET 2.5, NAME 2, NUM 3, PRO 3';
-const AFTER_DETERMINER = 'NOUN 0, PREADJ 1.5, NAME 2, NUM 3, ADV 3.5, ADJ 4';
+const AFTER_DETERMINER = 'NOUN 0, PREADJ 1.5, NAME 2, NUM 3, ADV 3.5, ADJ 5';
 const AFTER_NOUN = `PREP 1, EN 3, PREPDET 2, START 1.5, COMMA 1.5, AND 2.5, ADJ 1.8, VERB 2, PP 3,
   ADV 3, QUI 3, SUB 3, NE 3, OBJ 3, DET 4, NUM 4, PPR 4, SUBJ 4.5, INF 5.5, ALL 5, SI 5`;
 const AFTER_VERB = `${NOUN_PHRASE}, PREP 1.2, EN 2.5, ADV 1.5, INF 2, START 2, COMMA 2.5, SUB 2.5,
@@ -13,14 +14,19 @@ const CLAUSE = `${NOUN_PHRASE}, SUBJ 1, PREP 2, EN 2.5, ADV 2, SUB 2.5, SI 3, QU
 
 const follows = costTable(
   {
-    START: `${CLAUSE}, START 1, AND 3, IMP 3.5, NOUN 4, PP 4, INF 4, PPR 4, PREADJ 4, ADJ 5, VERB 5, COMMA 3`,
+    START: `${CLAUSE}, START 1, AND 3, IMP 3.5, NOUN 4, PP 4, INF 4, PPR 3, PREADJ 4, ADJ 5, VERB 5, COMMA 3`,
     COMMA: `${CLAUSE}, AND 2.5, VERB 2.8, PP 3, NOUN 3.2, ADJ 3.5, PPR 3.5, INF 4, IMP 4, PREADJ 4, START 3, COMMA 3`,
     AND: `${CLAUSE}, VERB 2.5, NOUN 3, ADJ 3, PP 3, INF 3, PPR 4, IMP 4, PREADJ 4, COMMA 4`,
     SUB: `${CLAUSE}, NOUN 3.5, VERB 3.5, ADJ 4, INF 4, PP 5, PREADJ 4, START 4, COMMA 4`,
     SI: 'SUBJ 0',
     DET: AFTER_DETERMINER,
     PREPDET: AFTER_DETERMINER,
-    ALL: 'DET 0, PRO 2, NOUN 2, NUM 3, ADJ 2.5',
+    ALL: 'DET 0, PRO 2, NOUN 2, NUM 3',
+    ALONE: 'COMMA 1, START 1.5, AND 3',
+    SUPERLATIVE:
+      'ADJ 1, PREADJ 1, ADV 1, PP 1, PREP 2.5, START 2.5, COMMA 2.5, PREPDET 3, DET 3, VERB 4',
+    QUANTITY:
+      'PREP 0.5, ADJ 1, START 2, COMMA 2, ADV 2, PP 3, DET 3, AND 3, PREPDET 3, SUB 3, INF 3, EN 3',
     PREADJ: 'NOUN 0, PREADJ 3, NAME 3, NUM 4',
     NUM: 'NOUN 1, PREADJ 3, PREP 2, EN 3, PREPDET 3, START 1.5, COMMA 1.5, AND 3, NUM 3, VERB 3.5, DET 3.5, SUBJ 4, ADJ 4, ADV 4, NAME 4, PP 4, OBJ 4, NE 4',
     NOUN: `${AFTER_NOUN}, NAME 3.5, NOUN 5`,
@@ -44,6 +50,15 @@ const follows = costTable(
 const SUBJUNCTIVE_CUES = wordSet(
   'falloir vouloir souhaiter préférer exiger douter craindre pour bien avant afin sans pourvu',
 );
+const DEGREES = wordSet('très trop plus moins si aussi assez tout');
+const COMPARISONS = wordSet('plus moins aussi autant autre même tel si ne');
+const MODALS = wordSet('devoir pouvoir vouloir falloir oser');
+// Here the article belongs to the adverb, and no noun need follow.
+const ADVERB_PHRASES = {
+  'un peu': 'QUANTITY',
+  'le plus': 'SUPERLATIVE',
+  'le moins': 'SUPERLATIVE',
+};
 const OPENING = {role: 'START', agreement: ''};
 
 const pick = (agreement, letters) => agreement?.match(letters)?.[0] ?? '';
@@ -72,6 +87,54 @@ const withInversion = (context, {attachedNext}) =>
     ? {...context, subject: INVERTED[attachedNext]}
     : context;
 
+// Roles that stand where another does, and differ only in what follows them.
+const STANDS_AS = {ALONE: 'ADV', VOICI: 'PREP'};
+
+const orderCost = (context, {role}) => {
+  const next = STANDS_AS[role] ?? role;
+  const direct = follows(context.role, next);
+  if (context.role === 'OBJ') {
+    // "la voilà"; "de leur parler", but not "à la patiente"
+    const fit = context.wantsInfinitive ? {INF: -1, VERB: 5}[role] : 0;
+    return role === 'VOICI' ? 0 : direct + (fit ?? 0);
+  }
+  if (context.verbsOwed && role === 'VERB') {
+    // "ce que nous jetons est…", "le discuter passe pour…"
+    return Math.min(direct, 4);
+  }
+  if (MODALS.has(context.lemma) && context.afterVerb && /OBJ|INF/.test(role)) {
+    return direct - 1.5;
+  }
+  if (context.lemma === 'de' && role === 'ADJ') {
+    // "rien d'étonnant", "deux heures de libres"
+    return 3.5;
+  }
+  if (!context.afterAdverb) {
+    return direct;
+  }
+  // An adverb is looked through (a déjà mangé), unless it ends its own phrase (de plus, d'hier).
+  const ending =
+    /^(PREP|EN|PREPDET|AND)$/.test(context.role) && !/ADJ|NOUN/.test(role)
+      ? follows('NOUN', next)
+      : Infinity;
+  const fit = DEGREES.has(context.lemma)
+    ? {NOUN: 4, ADJ: -2, PREADJ: -0.5, ADV: -1}
+    : {NOUN: 2, ADJ: -1, PREADJ: -0.5};
+  // As an adverb, "tout" needs something to strengthen.
+  const isStranded = context.lemma === 'tout' && !/ADJ|ADV|EN/.test(role);
+  return Math.min(direct, ending) + (fit[role] ?? 0) + (isStranded ? 4 : 0);
+};
+
+// After a noun, "que" is a relative pronoun, unless it ends a comparison or "ne… que".
+const relativeCost = (context, {lemma, pos}) =>
+  lemma === 'que' &&
+  pos === 'pronoun' &&
+  /^(NOUN|PRO)$/.test(context.role) &&
+  !context.afterAdverb &&
+  (!context.compares || context.lemma === 'ce')
+    ? -1.5
+    : 0;
+
 const agreementCost = (context, {role, agreement}) => {
   const inPhrase = /DET|PREADJ/.test(context.role) && /NOUN|ADJ/.test(role);
   const describes =
@@ -90,7 +153,8 @@ const verbCost = (context, {forms}) => {
   const isThird = persons.includes(2) || persons.includes(5);
   // A clause has one conjugated verb, and with no pronoun its subject is in the third person.
   return (
-    (isThird ? 0 : 2.5) + (context.hasVerb && context.role !== 'AND' ? 2 : 0)
+    (isThird ? 0 : 2.5) +
+    (context.hasVerb && !context.verbsOwed && context.role !== 'AND' ? 2 : 0)
   );
 };
 
@@ -102,10 +166,9 @@ const cost = (context, reading, word) => {
     return context.afterVerb ? (fits ? 0 : 3) : 8;
   }
   return (
-    follows(context.role, role) +
+    orderCost(context, reading) +
+    relativeCost(context, reading) +
     (role === 'IMP' && word.inQuestion ? 3 : 0) +
-    // An adverb is looked through (a déjà mangé), but seldom comes before a noun.
-    (context.afterAdverb ? ({NOUN: 2, ADJ: -1, PREADJ: -0.5}[role] ?? 0) : 0) +
     agreementCost(context, reading) +
     (role === 'VERB' ? verbCost(withInversion(context, word), reading) : 0) +
     (role === 'PP' &&
@@ -118,10 +181,23 @@ const cost = (context, reading, word) => {
 
 const roleAsContext = reading => {
   if (!isVerb(reading)) {
-    return reading.role;
+    return reading.role === 'VOICI' ? 'VERB' : reading.role;
   }
   const plain = reading.role === 'PP' ? 'PP' : 'VERB';
   return {être: 'ETRE', avoir: 'AVOIR'}[reading.lemma] ?? plain;
+};
+
+// A subject that is an infinitive, or that holds a relative clause, still waits for the main verb.
+const verbsOwed = ({verbsOwed: owed = 0, hasVerb}, {role, lemma, pos}) => {
+  if (role === 'START') {
+    return 0;
+  }
+  if (role === 'VERB') {
+    return Math.max(0, owed - 1);
+  }
+  const isRelative = role === 'SUB' && lemma === 'que' && pos === 'pronoun';
+  const opened = isRelative ? 2 : Number(role === 'INF');
+  return hasVerb ? owed : Math.max(owed, opened);
 };
 
 const advance = (context, reading, word) => {
@@ -129,8 +205,12 @@ const advance = (context, reading, word) => {
   if (word?.attached && reading.pos === 'pronoun') {
     return context;
   }
+  const compares = COMPARISONS.has(lemma) || context.compares;
   if (role === 'ADV') {
-    return {...context, afterAdverb: true, lemma};
+    const phrase = ADVERB_PHRASES[`${context.lemma} ${lemma}`];
+    return phrase
+      ? {...context, role: phrase, agreement: '', lemma}
+      : {...context, afterAdverb: true, lemma, compares};
   }
   const opensClause = /^(START|SUB|SI|QUI|SUBJ)$/.test(role);
   const keepsSubject = /^(NE|OBJ)$/.test(role);
@@ -153,6 +233,11 @@ const advance = (context, reading, word) => {
     speaker,
     hasVerb:
       role === 'VERB' || (!opensClause && role !== 'COMMA' && context.hasVerb),
+    verbsOwed: verbsOwed(context, reading),
+    wantsInfinitive:
+      role === 'OBJ' &&
+      (/^(PREP|VERB)$/.test(context.role) || context.wantsInfinitive),
+    compares: compares && !opensClause && role !== 'COMMA',
     afterVerb: isVerb(reading),
     imperative: role === 'IMP',
     reflexive:
@@ -184,8 +269,9 @@ const likeliestForms = ({lemma, role, forms}, context) => {
       ? person === 2 || person === 5
       : person === context.subject,
   );
+  // "Il finit" is also a simple past, but most often the present.
   const rank = ({tense}) =>
-    (tense === 'subjunctive') === Boolean(context.subjunctive) ? 0 : 1;
+    tense === 'subjunctive' && context.subjunctive ? -1 : TENSES.indexOf(tense);
   return [...(fitting.length > 0 ? fitting : forms)].sort(
     (a, b) => rank(a) - rank(b),
   );

@@ -1,3 +1,4 @@
+import {favourCommon} from '../favourCommon.js';
 import {wordSet} from '../tables.js';
 import {FUNCTION_WORDS, isNumberWord} from './functionWords.js';
 import {formsOfTag, rowsOfForm} from './lefff.js';
@@ -25,7 +26,7 @@ const ADJECTIVAL = wordSet(`
 const SHADOWED = wordSet(
   'suivre faillir sommer étayer pleuvoir ouvrer parer saurer taire mirer',
 );
-const UNCOMMON = 2.5;
+const UNCOMMON = {alone: 2.5, besideCommon: 3.8};
 
 const verbRole = ({tense}) =>
   ({
@@ -70,7 +71,13 @@ const otherReading = (row, _, rows) => {
     const cost = tag.includes('p') ? (row.lemma === row.form ? 0.5 : 0.1) : 0;
     const lemma = nounLemma(row);
     const derived = lemma !== row.lemma && tag.includes('f') ? 0.5 : 0;
-    return {lemma, pos: 'noun', role: 'NOUN', agreement, cost: cost + derived};
+    return {
+      lemma,
+      pos: 'noun',
+      role: 'NOUN',
+      agreement,
+      cost: cost + derived + (rows.some(other => other.tag === 'W') ? 0.5 : 0),
+    };
   }
   if (!CATEGORIES[category]) {
     return [];
@@ -83,7 +90,7 @@ const otherReading = (row, _, rows) => {
   const lemma = isParticiple ? masculineParticiple(row) : row.lemma;
   const reading = {lemma, pos, role, agreement, cost};
   if (isParticiple || rows.some(other => /^[KG]/.test(other.tag))) {
-    const unlisted = isParticiple ? 4 : 2;
+    const unlisted = isParticiple ? 5.5 : 1.2;
     return {...reading, cost: ADJECTIVAL.has(lemma) ? -2 : unlisted};
   }
   return [
@@ -107,6 +114,29 @@ const rowsOf = key => {
     : (respellings(key)
         .map(rowsOfForm)
         .find(found => found.length > 0) ?? []);
+};
+
+// Lefff takes "remords" for the plural of "remord". The word lists know better.
+const asListed = (reading, spelling, isCommon) =>
+  reading.pos === 'noun' &&
+  !isCommon(reading.lemma, 'noun') &&
+  isCommon(spelling, 'noun')
+    ? {
+        ...reading,
+        lemma: spelling,
+        agreement: reading.agreement.replace('p', ''),
+      }
+    : reading;
+
+const openReadings = (text, rows, closed, isCommon) => {
+  const readings = [
+    ...verbReadings(rows.filter(row => row.category === 'v')),
+    ...rows.flatMap(otherReading),
+  ]
+    .filter(({pos}) => closed.length === 0 || /verb$|noun|adj/.test(pos))
+    .filter(({pos}) => !closed.some(reading => reading.pos === pos))
+    .map(reading => asListed(reading, text.toLowerCase(), isCommon));
+  return favourCommon(readings, isCommon, UNCOMMON, closed.length > 0 ? 3 : 0);
 };
 
 /** (word, isCommon(lemma, pos)) → every way to read it: [{lemma, pos, role, agreement, cost, forms?}]. */
@@ -133,24 +163,14 @@ export const frenchReadings = (
   }
   const closed = FUNCTION_WORDS.get(text === 'A' ? 'à' : key) ?? [];
   const rows = key.endsWith("'") ? [] : rowsOf(key);
-  const open = [
-    ...verbReadings(rows.filter(row => row.category === 'v')),
-    ...rows.flatMap(otherReading),
-  ]
-    .filter(({pos}) => closed.length === 0 || /verb$|noun|adj/.test(pos))
-    .filter(({pos}) => !closed.some(reading => reading.pos === pos))
-    .map(reading => ({
-      ...reading,
-      cost:
-        reading.cost +
-        (isCommon(reading.lemma, reading.pos) ? 0 : UNCOMMON) +
-        (closed.length > 0 ? 3 : 0),
-    }));
+  const open = openReadings(text, rows, closed, isCommon);
   const readings = [...closed, ...open];
 
   if (capitalised && (closed.length === 0 || !opensSentence)) {
     const isListedName = rowsOfForm(text).some(row => row.category === 'np');
-    const cost = (opensSentence ? 5 : 2) - (isListedName ? 2.5 : 0);
+    const cost = isCommon(text, 'name')
+      ? -1
+      : (opensSentence ? 5 : 2) - (isListedName ? 2.5 : 0);
     readings.push({
       lemma: text,
       pos: 'name',
