@@ -172,8 +172,30 @@ test('a spoken question closes after its own thirty seconds', () => {
   assert.equal(exams.startAnswerTime(asked, 1.2 * MIN), asked);
   const next = exams.catchUp(asked, 1.5 * MIN);
   assert.deepEqual(
-    [next.stage, next.page, exams.closesAt(next)],
-    [0, 1, 8 * MIN],
+    [next.stage, next.page, next.pageDeadline, next.deadline],
+    [0, 1, null, 8 * MIN],
+  );
+});
+
+test('the clock waits for a take to be stored whole, and a second take gets the full time', () => {
+  const choice = {exam: 'celpip', skill: 'speaking', part: 2};
+  const [item] = exams.itemsOf(paper(choice));
+  const speaking = exams.openTake(start(choice), item, MIN);
+  assert.equal(speaking.deadline, 1.5 * MIN);
+  const cutOff = exams.keepTake(speaking, item.id, false);
+  for (const sitting of [speaking, cutOff]) {
+    assert.equal(exams.catchUp(sitting, 60 * MIN), sitting);
+  }
+  assert.deepEqual(exams.goForward(speaking, 60 * MIN).lostRecordings, {
+    [item.id]: 'recording_lost',
+  });
+
+  const again = exams.openTake(cutOff, item, 60 * MIN);
+  assert.equal(again.deadline, 61 * MIN);
+  const done = exams.catchUp(exams.keepTake(again, item.id, true), 61 * MIN);
+  assert.deepEqual(
+    [done.state, done.recorded, done.lostRecordings],
+    ['submitted', [item.id], {}],
   );
 });
 

@@ -2,6 +2,12 @@ export const SKILLS = ['listening', 'reading', 'writing', 'speaking'];
 export const DIFFICULTIES = ['A1', 'A2', 'B1', 'B2', 'C1', 'C2'];
 export const ANSWER_LENGTH = 10_000;
 export const RECORDING_BYTES = {min: 512, max: 10_000_000};
+export const RECORDING_FAULTS = [
+  'recording_lost',
+  'recording_empty',
+  'recording_large',
+  'recording_type',
+];
 
 const MIN = 60;
 

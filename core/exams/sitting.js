@@ -1,5 +1,5 @@
-// A sitting is {stages, timed, stage, page, deadline, pageDeadline, state}, with times in ms.
-// Each function here gives the sitting that follows.
+// A sitting is {stages, timed, state, stage, page, deadline, pageDeadline, answers, recorded,
+// lostRecordings}, with times in ms. Each function here gives the sitting that follows.
 
 const enterStage = (sitting, stage, now) =>
   stage < sitting.stages.length
@@ -16,7 +16,18 @@ const enterStage = (sitting, stage, now) =>
 
 /** (stages, timed, now) → a sitting at its first page. */
 export const startSitting = (stages, timed, now) =>
-  enterStage({stages, timed, state: 'in_progress'}, 0, now);
+  enterStage(
+    {
+      stages,
+      timed,
+      state: 'in_progress',
+      answers: {},
+      recorded: [],
+      lostRecordings: {},
+    },
+    0,
+    now,
+  );
 
 /** (sitting) → whether its page is the last one under the running timer. */
 export const endsStage = ({stages, stage, page}) =>
@@ -54,24 +65,47 @@ export const startAnswerTime = (sitting, now) => {
     : sitting;
 };
 
-/** (sitting, speaking time, now) → with what is left of the preparation given up. */
-export const endPreparation = (sitting, speakSec, now) =>
-  sitting.timed
-    ? {...sitting, deadline: Math.min(sitting.deadline, now + 1000 * speakSec)}
-    : sitting;
+/** (sitting) → whether a recording of its page's task has begun and is not stored whole. */
+export const hasOpenTake = ({state, stages, stage, page, lostRecordings}) =>
+  state === 'in_progress' &&
+  stages[stage].pages[page].some(id => id in lostRecordings);
 
-/** (sitting) → when its page closes, or null without a timer. */
-export const closesAt = ({deadline, pageDeadline}) =>
-  deadline === null ? null : Math.min(deadline, pageDeadline ?? Infinity);
+/**
+ * (sitting, Speaking item, now) → with a take begun, and what is left of the preparation given up.
+ * A take counts as lost until it is stored, so no crash can make it look skipped. One that replaces
+ * a lost take gets the whole speaking time.
+ */
+export const openTake = (sitting, {id, timeLimitSec}, now) => {
+  const limit = hasOpenTake(sitting) ? Infinity : sitting.deadline;
+  return {
+    ...sitting,
+    deadline: sitting.timed ? Math.min(limit, now + 1000 * timeLimitSec) : null,
+    lostRecordings: {...sitting.lostRecordings, [id]: 'recording_lost'},
+  };
+};
 
-/** (sitting, now) → past every deadline gone by. Each timer starts as the one before reaches zero. */
+/** (sitting, item id, whether the take ran to its end) → with its audio noted as stored. */
+export const keepTake = (sitting, itemId, isWhole) => {
+  const {[itemId]: _, ...others} = sitting.lostRecordings;
+  return {
+    ...sitting,
+    recorded: [...new Set([...sitting.recorded, itemId])],
+    lostRecordings: isWhole ? others : sitting.lostRecordings,
+  };
+};
+
+/**
+ * (sitting, now) → past every deadline gone by. Each timer starts as the one before reaches zero.
+ * No timer closes a page over an open take.
+ */
 export const catchUp = (sitting, now) => {
-  const closing = closesAt(sitting);
-  if (closing === null || closing > now) {
+  const {deadline, pageDeadline} = sitting;
+  const closing = Math.min(deadline, pageDeadline ?? Infinity);
+  if (deadline === null || closing > now || hasOpenTake(sitting)) {
     return sitting;
   }
   return catchUp(
-    closing === sitting.deadline
+    closing === deadline
       ? enterStage(sitting, sitting.stage + 1, closing)
       : goForward(sitting, closing),
     now,

@@ -3,6 +3,8 @@ import {itemsOf} from '#core/exams';
 import {examSet} from '../../server/features/exams/kind.js';
 import {button, press} from './app.js';
 
+export const ESSAY = 'Dear Sam, I goes to the library every Sunday.';
+
 const bank = itemsOf(await examSet.starter());
 
 /** (item id) → the starter item, with its key. */
@@ -31,12 +33,46 @@ export const openExam = async (page, learner, choice, label) => {
 export const choose = (page, nth, index) =>
   page.getByRole('radiogroup').nth(nth).getByRole('radio').nth(index).click();
 
-/** Records until the countdown has moved, which is long enough to hold some sound. */
+const storedTakes = page =>
+  page.evaluate(async () => {
+    const resultOf = request =>
+      new Promise(
+        resolve => (request.onsuccess = () => resolve(request.result)),
+      );
+    const db = await resultOf(indexedDB.open('language-exam-prep'));
+    const values = await resultOf(
+      db
+        .transaction('values')
+        .objectStore('values')
+        .getAll(IDBKeyRange.bound('account/', 'account0')),
+    );
+    db.close();
+    return values
+      .filter(value => String(value).includes('"lostRecordings"'))
+      .flatMap(value => JSON.parse(value).recorded ?? []).length;
+  });
+
+/** Records until the device has stored some sound, and leaves the take running. */
 export const speakBriefly = async page => {
+  await button(page, 'Start speaking').waitFor();
+  const before = await storedTakes(page);
   await press(page, 'Start speaking');
-  await button(page, 'Stop recording').waitFor();
-  for (let tick = 0; tick < 2; tick += 1) {
-    const timer = page.getByRole('timer');
-    await expect(timer).not.toHaveText(await timer.textContent());
-  }
+  await expect.poll(() => storedTakes(page)).toBeGreaterThan(before);
 };
+
+/** Plays all audio at 16 times its speed, and lists it as {src, ended} in `window.played`. */
+export const watchPlayback = page =>
+  page.addInitScript(() => {
+    const {play} = HTMLMediaElement.prototype;
+    window.played = [];
+    HTMLMediaElement.prototype.play = function () {
+      const entry = {src: this.src};
+      window.played.push(entry);
+      // Ahead of the player's own listener, which unloads the audio at its end.
+      this.addEventListener('timeupdate', () => (entry.ended ||= this.ended), {
+        capture: true,
+      });
+      this.playbackRate = 16;
+      return play.call(this);
+    };
+  });

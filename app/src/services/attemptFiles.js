@@ -22,6 +22,9 @@ export const attemptFiles = {
   download: async (attemptId, name, url, headers) =>
     File.downloadFileAsync(url, emptyPlace(attemptId, name), {headers}),
 
+  /** (a fresh recording, as `startRecording` gives it) → its bytes. */
+  sizeOf: uri => new File(uri).size,
+
   /** Takes over a fresh recording. */
   keep: async (attemptId, name, uri) =>
     new File(uri).move(emptyPlace(attemptId, name)),

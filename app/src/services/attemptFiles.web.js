@@ -11,15 +11,11 @@ const forget = key => {
   addresses.delete(key);
 };
 
-const download = async (attemptId, name, url, headers) => {
-  const response = await fetch(url, {headers});
-  if (!response.ok) {
-    throw new Error(`${url} answered ${response.status}.`);
-  }
+const keep = async (attemptId, name, blob) => {
   // Bytes, because Safari's private windows store no Blob.
   await storage.set(keyOf(attemptId, name), {
-    type: response.headers.get('content-type'),
-    bytes: await response.arrayBuffer(),
+    type: blob.type,
+    bytes: await blob.arrayBuffer(),
   });
   forget(keyOf(attemptId, name));
 };
@@ -30,11 +26,15 @@ const readBlob = async (attemptId, name) => {
 };
 
 export const attemptFiles = {
-  download,
-  keep: async (attemptId, name, uri) => {
-    await download(attemptId, name, uri);
-    URL.revokeObjectURL(uri);
+  download: async (attemptId, name, url, headers) => {
+    const response = await fetch(url, {headers});
+    if (!response.ok) {
+      throw new Error(`${url} answered ${response.status}.`);
+    }
+    await keep(attemptId, name, await response.blob());
   },
+  sizeOf: blob => blob.size,
+  keep,
   address: async (attemptId, name) => {
     const key = keyOf(attemptId, name);
     const blob = !addresses.has(key) && (await readBlob(attemptId, name));

@@ -1,16 +1,8 @@
-// The only file that imports expo-av, which SDK 54 is the last to carry.
+// Only this file and recording.js import expo-av, which SDK 54 is the last to carry.
 import {Audio} from 'expo-av';
 
-const {android, ios} = Audio.RecordingOptionsPresets.HIGH_QUALITY;
-const SPEECH = {numberOfChannels: 1, bitRate: 48_000};
-const RECORDING_OPTIONS = {
-  android: {...android, ...SPEECH},
-  ios: {...ios, ...SPEECH},
-  web: {mimeType: 'audio/webm', bitsPerSecond: SPEECH.bitRate},
-};
-
 // While recording is allowed, an iPhone plays through its earpiece.
-const setMode = allowsRecordingIOS =>
+export const allowRecording = allowsRecordingIOS =>
   Audio.setAudioModeAsync({playsInSilentModeIOS: true, allowsRecordingIOS});
 
 let finishCurrent = null;
@@ -49,7 +41,7 @@ export const playAudio = (uri, {rate = 1, fromMs = 0, onProgress} = {}) => {
       }
     };
     const start = async () => {
-      await setMode(false);
+      await allowRecording(false);
       const initial = {positionMillis: fromMs, rate, shouldCorrectPitch: true};
       ({sound} = await Audio.Sound.createAsync(
         {uri},
@@ -66,15 +58,3 @@ export const playAudio = (uri, {rate = 1, fromMs = 0, onProgress} = {}) => {
 /** () → whether the microphone may be used. Asks the learner if the system still allows that. */
 export const askForMicrophone = async () =>
   (await Audio.requestPermissionsAsync()).granted;
-
-/** () → stop(), which gives the recording's address: a temporary file, or a blob on the web. */
-export const startRecording = async () => {
-  stopAudio();
-  await setMode(true);
-  const {recording} = await Audio.Recording.createAsync(RECORDING_OPTIONS);
-  return async () => {
-    await recording.stopAndUnloadAsync();
-    await setMode(false);
-    return recording.getURI();
-  };
-};

@@ -13,6 +13,7 @@ export const up = async db => {
     .addColumn('submittedAt', 'text')
     .addColumn('results', 'text', required)
     .addColumn('answers', 'text', required)
+    .addColumn('lostRecordings', 'text', required)
     // The attempt's own copy of its sets. It is large, so it comes last and lists leave it unread.
     .addColumn('sets', 'text', required)
     .addPrimaryKeyConstraint('attemptsKey', ['userId', 'id'])

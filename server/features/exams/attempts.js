@@ -111,8 +111,8 @@ const faultOf = (item, answer) => {
 };
 
 /** Stores the answers before anything is scored, so that no fault in scoring can lose them. */
-export const submitAttempt = async (db, key, answers) => {
-  const {sets} = await queries.requireAttempt(db, key);
+export const submitAttempt = async (db, key, {answers, lostRecordings}) => {
+  const {sets, recorded} = await queries.requireAttempt(db, key);
   const items = new Map(itemsOf(sets).map(item => [item.id, item]));
   const given = Object.entries(answers).filter(([, answer]) =>
     isAnswer(answer),
@@ -123,6 +123,12 @@ export const submitAttempt = async (db, key, answers) => {
       throw new ApiError(400, 'invalid', `The item "${id}" ${fault}.`);
     }
   }
-  await queries.storeAnswers(db, key, Object.fromEntries(given));
+  const lost = Object.entries(lostRecordings).filter(
+    ([id]) => items.get(id)?.skill === 'speaking' && !recorded.includes(id),
+  );
+  await queries.storeAnswers(db, key, {
+    answers: Object.fromEntries(given),
+    lostRecordings: Object.fromEntries(lost),
+  });
   return readAttempt(db, key);
 };

@@ -170,10 +170,18 @@ test('an oversized or empty recording is refused, and the other answers are kept
     400,
   );
 
-  const {body} = await learner.post(`${url}/submit`, {answers: {}});
+  const tooLarge = {[items[1].id]: 'recording_large'};
+  const {body} = await learner.post(`${url}/submit`, {
+    answers: {},
+    lostRecordings: {
+      [items[0].id]: 'recording_lost',
+      elsewhere: 'recording_lost',
+      ...tooLarge,
+    },
+  });
   assert.deepEqual(
-    [body.attempt.state, body.attempt.recorded],
-    ['scored', [items[0].id]],
+    [body.attempt.state, body.attempt.recorded, body.attempt.lostRecordings],
+    ['scored', [items[0].id], tooLarge],
   );
   assert.equal(await send(1, audio), 'already_submitted');
   const kept = await learner.get(`${url}/recordings/${items[0].id}`);

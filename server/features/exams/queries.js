@@ -44,6 +44,7 @@ export const findAttempt = async (db, key) => {
   return {
     ...summaryOf(row),
     answers: JSON.parse(row.answers),
+    lostRecordings: JSON.parse(row.lostRecordings),
     sets: JSON.parse(row.sets),
     recorded: recordings.map(({itemId}) => itemId),
   };
@@ -71,6 +72,7 @@ export const insertAttempt = (db, {sets, learningMode, ...fields}) =>
         startedAt,
         results: '{}',
         answers: '{}',
+        lostRecordings: '{}',
         sets: JSON.stringify(sets),
       })
       .onConflict(conflict => conflict.doNothing())
@@ -87,13 +89,14 @@ export const insertAttempt = (db, {sets, learningMode, ...fields}) =>
   });
 
 /** Only the first submission counts. */
-export const storeAnswers = (db, key, answers) =>
+export const storeAnswers = (db, key, {answers, lostRecordings}) =>
   db
     .updateTable('attempts')
     .set({
       state: 'submitted',
       submittedAt: new Date().toISOString(),
       answers: JSON.stringify(answers),
+      lostRecordings: JSON.stringify(lostRecordings),
     })
     .where(isAttempt(key))
     .where('state', '=', 'in_progress')

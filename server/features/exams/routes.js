@@ -79,7 +79,7 @@ export default async app => {
     },
     async request => ({
       attempt: attemptView(
-        await submitAttempt(db, keyOf(request), request.body.answers),
+        await submitAttempt(db, keyOf(request), request.body),
       ),
     }),
   );

@@ -1,4 +1,4 @@
-import {ANSWER_LENGTH, EXAM_NAMES, SKILLS} from '#core/exams';
+import {ANSWER_LENGTH, EXAM_NAMES, RECORDING_FAULTS, SKILLS} from '#core/exams';
 import {
   boolean,
   integer,
@@ -35,13 +35,24 @@ export const start = object(
   },
 );
 
-export const submission = object({
-  answers: {
-    ...mapOf({...text(ANSWER_LENGTH), type: ['integer', 'string', 'null']}),
-    propertyNames: contentId,
-    maxProperties: 200,
-  },
+const byItem = values => ({
+  ...mapOf(values),
+  propertyNames: contentId,
+  maxProperties: 200,
 });
+
+// Why a task that was spoken has no recording, so that no device shows it as skipped.
+const lostRecordings = byItem(oneOf(RECORDING_FAULTS));
+
+export const submission = object(
+  {
+    answers: byItem({
+      ...text(ANSWER_LENGTH),
+      type: ['integer', 'string', 'null'],
+    }),
+  },
+  {lostRecordings: {...lostRecordings, default: {}}},
+);
 
 const outcome = {score: nullable(count), total: count, level};
 
@@ -79,6 +90,7 @@ export const attempt = object({
   itemIds: list(string),
   answers: mapOf({}),
   recorded: list(string),
+  lostRecordings,
 });
 
 const {items: setItems, ...setFields} = examSet.schema.properties;

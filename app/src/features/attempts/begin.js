@@ -38,9 +38,7 @@ export const beginSitting = async (
     id,
     ...choice,
     ...startSitting(stagesOf(items), !attempt.learningMode, Date.now()),
-    answers: {},
     heard: {},
-    recorded: [],
     sent: [],
     revision: 0,
   };

@@ -1,14 +1,15 @@
 export {beginSitting} from './begin';
 export {answerAddress, mediaAddress} from './media';
-export {beginTake, endTake, useRecordingItem} from './recorder';
+export {beginTake, endTake, useRecorderStatus} from './recorder';
 export {
   advance,
   readPaper,
   removeSitting,
+  runClock,
   setAnswer,
   setHeard,
   useSitting,
   useSittings,
 } from './sittings';
-export {askForFeedback, refusedRecordings} from './submissions';
+export {askForFeedback} from './submissions';
 export * from './labels';

@@ -1,41 +1,75 @@
+import {
+  RECORDING_BYTES,
+  hasOpenTake,
+  keepTake,
+  openTake,
+} from '@exam-prep/core/exams';
 import {create} from 'zustand';
 import {attemptFiles} from '../../services/attemptFiles';
-import {startRecording} from '../../services/audio';
+import {stopAudio} from '../../services/audio';
 import {inTurn} from '../../services/inTurn';
-import {showError} from '../../store/toast';
+import {startRecording} from '../../services/recording';
 import {answerName} from './media';
-import {updateSitting} from './sittings';
+import {advance, getSitting, storeThenShow} from './sittings';
 
-// Outside React, since a take outlives its page: the timer turns the page, then the take is stored.
-const useRecorder = create(() => ({take: null}));
+// Outside React, since a take is still being stored when its page has been left.
+const useRecorder = create(() => ({status: 'idle'}));
 const inOrder = inTurn();
+let take = null;
 
-/** () → the id of the item being recorded, if any. */
-export const useRecordingItem = () => useRecorder(({take}) => take?.itemId);
+/** () → 'idle' | 'starting' | 'recording', which lasts until the take is stored. */
+export const useRecorderStatus = () => useRecorder(({status}) => status);
 
-const store = async ({attemptId, itemId, stop}) => {
-  await attemptFiles.keep(attemptId, answerName(itemId), await stop());
-  updateSitting(attemptId, sitting => ({
-    ...sitting,
-    recorded: [...new Set([...sitting.recorded, itemId])],
-  }));
+const keep = async ({attemptId, itemId}, audio, isWhole) => {
+  if (attemptFiles.sizeOf(audio) < RECORDING_BYTES.min) {
+    throw new Error('The recording is empty.');
+  }
+  await attemptFiles.keep(attemptId, answerName(itemId), audio);
+  await storeThenShow(attemptId, sitting => keepTake(sitting, itemId, isWhole));
 };
 
-/** Resolves when the running take of this attempt, if it has one, has been stored. */
-export const endTake = attemptId =>
+/** Stops and stores the running take, if any. Gives false if that failed, which leaves it open. */
+export const endTake = ({isWhole = true} = {}) =>
   inOrder(async () => {
-    const {take} = useRecorder.getState();
-    if (take?.attemptId === attemptId) {
-      await store(take).catch(() => showError({code: 'recording_lost'}));
-      useRecorder.setState({take: null});
+    try {
+      if (take) {
+        await keep(take, await take.stop(), isWhole);
+      }
+      return true;
+    } catch {
+      return false;
+    } finally {
+      take = null;
+      useRecorder.setState({status: 'idle'});
     }
   });
 
-export const beginTake = (attemptId, itemId) =>
+const keepPart = (own, audio) =>
+  inOrder(() => take === own && keep(own, audio, false)).catch(() => {});
+
+/** (sitting, the item of its page) starts a take, unless that page has closed meanwhile. */
+export const beginTake = (sitting, item) =>
   inOrder(async () => {
-    if (!useRecorder.getState().take) {
-      useRecorder.setState({
-        take: {attemptId, itemId, stop: await startRecording()},
+    if (take) {
+      return;
+    }
+    const noted = advance(sitting, (current, now) =>
+      openTake(current, item, now),
+    );
+    if (!hasOpenTake(getSitting(sitting.id))) {
+      return;
+    }
+    useRecorder.setState({status: 'starting'});
+    const own = {attemptId: sitting.id, itemId: item.id};
+    try {
+      await noted;
+      stopAudio();
+      own.stop = await startRecording({
+        onPart: audio => keepPart(own, audio),
+        onCut: () => endTake({isWhole: false}),
       });
+      take = own;
+    } finally {
+      useRecorder.setState({status: take ? 'recording' : 'idle'});
     }
   });

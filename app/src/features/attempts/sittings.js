@@ -10,7 +10,7 @@ const PAPER_KEY = 'exams/paper/';
 
 /**
  * The attempts that this device has started and the server has not yet received, by id. Each is a
- * sitting of `core/exams` with {id, exam, skill, part, answers, heard, recorded, sent, revision}.
+ * sitting of `core/exams` with {id, exam, skill, part, heard, sent, revision}.
  */
 export const useSittings = create(() => ({byId: {}, isLoaded: false}));
 
@@ -66,32 +66,50 @@ export const removeSitting = id => {
   });
 };
 
-/** (id, change(sitting) → sitting) shows the change at once, and stores it. */
-export const updateSitting = (id, change) => {
+const revised = sitting => ({...sitting, revision: sitting.revision + 1});
+
+/** (id, change(sitting) → sitting) shows the change at once. Resolves when it is stored. */
+export const updateSitting = async (id, change) => {
   const before = getSitting(id);
   const after = before && change(before);
   if (after === before) {
     return;
   }
-  publish([...allSittings(), {...after, revision: before.revision + 1}]);
+  publish([...allSittings(), revised(after)]);
   const storage = accountStorage();
-  inOrder(
+  await inOrder(
     () => getSitting(id) && storage.write(SITTING_KEY + id, getSitting(id)),
   ).catch(() => showError({code: 'storage'}));
 };
 
-/** (id, step?(sitting, now) → sitting) applies a learner's step, unless its page has closed meanwhile. */
-export const advance = (id, step = sitting => sitting) =>
+/** As `updateSitting`, for a change that nothing may act on until it would survive a crash. */
+export const storeThenShow = (id, change) =>
+  inOrder(async () => {
+    await accountStorage().write(
+      SITTING_KEY + id,
+      revised(change(getSitting(id))),
+    );
+    publish([...allSittings(), revised(change(getSitting(id)))]);
+  });
+
+/** (id) closes the pages whose time is up. */
+export const runClock = id =>
+  updateSitting(id, sitting => catchUp(sitting, Date.now()));
+
+/** ({id, stage, page}, step(sitting, now) → sitting) applies a step made on that page, if it is still open. */
+export const advance = ({id, stage, page}, step) =>
   updateSitting(id, sitting => {
     const now = Date.now();
     const current = catchUp(sitting, now);
-    return current === sitting && sitting.state === 'in_progress'
-      ? step(sitting, now)
+    return current.state === 'in_progress' &&
+      current.stage === stage &&
+      current.page === page
+      ? step(current, now)
       : current;
   });
 
 export const setAnswer = (id, itemId, answer) =>
-  advance(id, sitting => ({
+  advance(getSitting(id), sitting => ({
     ...sitting,
     answers: {...sitting.answers, [itemId]: answer},
   }));

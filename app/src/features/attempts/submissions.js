@@ -1,26 +1,21 @@
-import {answeredTasks} from '@exam-prep/core/exams';
+import {RECORDING_FAULTS, answeredTasks} from '@exam-prep/core/exams';
 import * as api from '../../services/api/exams';
 import {attemptFiles} from '../../services/attemptFiles';
 import {inTurn} from '../../services/inTurn';
-import {accountValue} from '../../store/accountValue';
 import {refreshProfile} from '../../store/profile';
 import {useSession} from '../../store/session';
 import {addSyncTask, syncSoon} from '../../store/sync';
 import {answerName, pruneMedia} from './media';
-import {endTake} from './recorder';
 import {
-  advance,
   allSittings,
   getSitting,
   loadSittings,
   readPaper,
   removeSitting,
+  runClock,
   updateSitting,
   useSittings,
 } from './sittings';
-
-/** Why the server turned a spoken answer down, as an error code by "attemptId/itemId". */
-export const refusedRecordings = accountValue('exams/refused', {});
 
 // Sending the same thing again would meet the same answer.
 const isFinal = ({status}) => [400, 404, 409, 413, 415].includes(status);
@@ -42,14 +37,17 @@ const sendRecording = async (id, itemId) => {
     ? await api
         .sendRecording(id, itemId, file)
         .catch(error => (isFinal(error) ? error : Promise.reject(error)))
-    : {code: 'recording_lost'};
-  if (refusal) {
-    await refusedRecordings.set({
-      ...refusedRecordings.get(),
-      [`${id}/${itemId}`]: refusal.code,
-    });
-  }
-  updateSitting(id, sitting => ({...sitting, sent: [...sitting.sent, itemId]}));
+    : {};
+  const lost = refusal && {
+    [itemId]: RECORDING_FAULTS.includes(refusal.code)
+      ? refusal.code
+      : 'recording_lost',
+  };
+  await updateSitting(id, sitting => ({
+    ...sitting,
+    sent: [...sitting.sent, itemId],
+    lostRecordings: {...sitting.lostRecordings, ...lost},
+  }));
 };
 
 /** Asks for each item's AI feedback in turn, then fetches what is left of the quota. */
@@ -61,12 +59,14 @@ export const askForFeedback = async (attemptId, items) => {
 };
 
 const send = async id => {
-  await endTake(id);
   const {recorded, sent, answers} = getSitting(id);
   for (const itemId of recorded.filter(one => !sent.includes(one))) {
     await sendRecording(id, itemId);
   }
-  const {attempt} = await api.submitAttempt(id, storable(answers));
+  const {attempt} = await api.submitAttempt(id, {
+    answers: storable(answers),
+    lostRecordings: getSitting(id).lostRecordings,
+  });
   const tasks = answeredTasks((await readPaper(id)).items, attempt);
   if (tasks.length > 0) {
     // Without consent or a provider this is refused, and Results says what to do.
@@ -94,7 +94,7 @@ const sendSubmitted = () =>
 
 addSyncTask(async () => {
   await loadSittings();
-  allSittings().forEach(({id}) => advance(id));
+  allSittings().forEach(({id}) => runClock(id));
   await sendSubmitted();
 });
 

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loading, Screen} from '../../components';
-import {useRecordingItem, useSitting, useSittings} from '../attempts';
+import {useSitting, useSittings} from '../attempts';
 import StoredResults from './StoredResults';
 import Submitted from './Submitted';
 
@@ -10,8 +10,6 @@ const ResultsScreen = ({navigation, route}) => {
   const attemptId = route.params?.attemptId;
   const isLoaded = useSittings(state => state.isLoaded);
   const state = useSitting(attemptId)?.state;
-  // The answers are not called safe until the last take is stored.
-  const isStoring = Boolean(useRecordingItem());
   useEffect(() => {
     if (state === 'in_progress') {
       navigation.replace('ExamRunner', {attemptId});
@@ -20,8 +18,8 @@ const ResultsScreen = ({navigation, route}) => {
 
   return (
     <Screen title={t('exams.results.title')} scroll={Boolean(state)}>
-      {(!isLoaded || isStoring) && <Loading />}
-      {state === 'submitted' && !isStoring && <Submitted />}
+      {!isLoaded && <Loading />}
+      {state === 'submitted' && <Submitted />}
       {isLoaded && !state && <StoredResults attemptId={attemptId} />}
     </Screen>
   );

@@ -1,12 +1,7 @@
 import {answeredTasks} from '@exam-prep/core/exams';
 import {useTranslation} from 'react-i18next';
 import {Notice, Panel, Text} from '../../components';
-import {
-  askForFeedback,
-  bandText,
-  choiceName,
-  refusedRecordings,
-} from '../attempts';
+import {askForFeedback, bandText, choiceName} from '../attempts';
 import {AnswerPlayback, ExamText, Task} from '../exam-runner';
 import Assessment from './Assessment';
 import Captioned from './Captioned';
@@ -16,7 +11,7 @@ import Folded from './Folded';
 /** One Writing or Speaking task. `ai` is the server's AI status, once known. */
 const TaskResult = ({item, set, attempt, feedback, ai, onChange}) => {
   const {t} = useTranslation();
-  const refusal = refusedRecordings.use()[`${attempt.id}/${item.id}`];
+  const loss = attempt.lostRecordings[item.id];
   const isAnswered = answeredTasks([item], attempt).length > 0;
   const isRecorded = attempt.recorded.includes(item.id);
   const isDone = feedback?.status === 'done';
@@ -30,8 +25,8 @@ const TaskResult = ({item, set, attempt, feedback, ai, onChange}) => {
     <Panel>
       <Text variant="heading">{choiceName(item)}</Text>
       {!isAnswered &&
-        (refusal ? (
-          <Notice error={{code: refusal}} />
+        (loss ? (
+          <Notice error={{code: loss}} />
         ) : (
           <Text tone="muted">{t('exams.results.skipped')}</Text>
         ))}

@@ -12,14 +12,14 @@ import Replay from './Replay';
 /** Listening and Reading. */
 const QuestionsPage = ({sitting, page}) => {
   const {t} = useTranslation();
-  const {id, timed, heard, answers, pageDeadline} = sitting;
+  const {timed, heard, answers, pageDeadline} = sitting;
   const {items, set, stageIds, clip, hidesQuestions} = page;
   const isHeard = !clip;
   useEffect(() => {
     if (isHeard) {
-      advance(id, startAnswerTime);
+      advance(sitting, startAnswerTime);
     }
-  }, [id, isHeard]);
+  }, [sitting, isHeard]);
 
   return (
     <>

@@ -9,7 +9,7 @@ import {
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Dialog, IconButton, Row} from '../../components';
-import {advance, setHeard, useRecordingItem} from '../attempts';
+import {advance, endTake, setHeard, useRecorderStatus} from '../attempts';
 
 /** The ids that going on would close for good. */
 const closingIds = (sitting, {items, stageIds}) => {
@@ -27,7 +27,7 @@ const closingIds = (sitting, {items, stageIds}) => {
 const RunnerFooter = ({sitting, page}) => {
   const {t} = useTranslation();
   const [isAsking, setAsking] = useState(false);
-  const recording = useRecordingItem();
+  const isRecording = useRecorderStatus() !== 'idle';
   const {id, answers, recorded} = sitting;
   if (page.hidesQuestions) {
     return (
@@ -44,14 +44,21 @@ const RunnerFooter = ({sitting, page}) => {
     itemId =>
       !isAnswer(answers[itemId]) &&
       !recorded.includes(itemId) &&
-      itemId !== recording,
+      !(isRecording && itemId === page.items[0].id),
   ).length;
   // Submit sits just above the keyboard, where a thumb can stray.
   const closesWriting = page.set.skill === 'writing' && closing.length > 0;
   const label = t(
     endsSitting(sitting) || closesWriting ? 'exams.submit' : 'exams.next',
   );
-  const goOn = () => advance(id, goForward);
+  // A take that could not be stored keeps its page open, to be recorded again.
+  const turn = async step => {
+    setAsking(false);
+    if (await endTake()) {
+      advance(sitting, step);
+    }
+  };
+  const goOn = () => turn(goForward);
   return (
     <Row>
       {canGoBack(sitting) && (
@@ -59,7 +66,7 @@ const RunnerFooter = ({sitting, page}) => {
           filled
           icon="chevron-left"
           label={t('exams.previous')}
-          onPress={() => advance(id, goBack)}
+          onPress={() => turn(goBack)}
         />
       )}
       <Button

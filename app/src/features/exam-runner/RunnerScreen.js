@@ -8,7 +8,7 @@ import {
   Screen,
   useStayAwake,
 } from '../../components';
-import {advance, readPaper, useSitting, useSittings} from '../attempts';
+import {readPaper, runClock, useSitting, useSittings} from '../attempts';
 import {PaperContext} from './PaperContext';
 import RunnerPage from './RunnerPage';
 
@@ -30,8 +30,8 @@ const RunnerScreen = ({navigation, route}) => {
       stored => setPaper({paper: stored}),
       failure => setPaper({error: failure}),
     );
-    advance(attemptId);
-    const timer = setInterval(() => advance(attemptId), TICK_MS);
+    runClock(attemptId);
+    const timer = setInterval(() => runClock(attemptId), TICK_MS);
     return () => clearInterval(timer);
   }, [attemptId]);
 

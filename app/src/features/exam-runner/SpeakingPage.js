@@ -1,88 +1,74 @@
-import {endPreparation, goForward} from '@exam-prep/core/exams';
-import {useEffect} from 'react';
+import {goForward} from '@exam-prep/core/exams';
 import {useTranslation} from 'react-i18next';
-import {Button, Panel, Row, Tag, Text, useNow} from '../../components';
+import {Button, Notice, Panel, Row, Tag, Text} from '../../components';
 import {colors} from '../../config/theme';
-import {advance, beginTake, endTake, useRecordingItem} from '../attempts';
+import {advance, endTake} from '../attempts';
 import AnswerPlayback from './AnswerPlayback';
 import Countdown from './Countdown';
 import MicrophoneDenied from './MicrophoneDenied';
 import Task from './Task';
-import {useMicrophone} from './useMicrophone';
+import {useTake} from './useTake';
 
-const SpeakingPage = ({sitting: {id, timed, deadline, recorded}, page}) => {
+const TAGS = {
+  prepare: ['prepare', colors.green],
+  starting: ['prepare', colors.green],
+  recording: ['recording', colors.coral],
+  recorded: ['recorded', colors.green],
+  cutOff: ['cutOff', colors.yellow],
+};
+
+const SpeakingPage = ({sitting, page}) => {
   const {t} = useTranslation();
-  const [{id: itemId, timeLimitSec}] = page.items;
-  const {status, ask, refuse} = useMicrophone();
-  const isRecording = useRecordingItem() === itemId;
-  const isRecorded = recorded.includes(itemId);
-  useNow(250);
-  const speakAt = deadline - 1000 * timeLimitSec;
-  const isPreparing = timed && Date.now() < speakAt;
+  const [item] = page.items;
+  const {phase, until, microphone, record} = useTake(sitting, item);
+  const isFirst = phase === 'prepare' || phase === 'starting';
+  const isRecording = phase === 'recording';
+  const canPlay =
+    !isFirst && !isRecording && sitting.recorded.includes(item.id);
+  const [name, color] = TAGS[phase];
+  const label = t(`exams.speaking.${name}`);
 
-  const isDue = timed && !isPreparing && !isRecorded && status === 'granted';
-  useEffect(() => {
-    if (isDue) {
-      beginTake(id, itemId).catch(refuse);
-    }
-  }, [isDue, id, itemId, refuse]);
-  useEffect(
-    () => () => {
-      endTake(id);
-    },
-    [id],
-  );
-
-  const record = () =>
-    timed
-      ? advance(id, (sitting, now) =>
-          endPreparation(sitting, timeLimitSec, now),
-        )
-      : beginTake(id, itemId).catch(refuse);
-  const phase =
-    (isRecording && 'recording') || (isRecorded && 'recorded') || 'prepare';
-  const label = t(`exams.speaking.${phase}`);
   return (
     <>
-      {status === 'denied' && !isRecorded ? (
-        <MicrophoneDenied onRetry={ask} onSkip={() => advance(id, goForward)} />
+      {microphone.status === 'denied' && phase !== 'recorded' ? (
+        <MicrophoneDenied
+          onRetry={microphone.ask}
+          onSkip={() => advance(sitting, goForward)}
+        />
       ) : (
         <Panel>
           <Row spread>
-            <Tag
-              label={label}
-              color={isRecording ? colors.coral : colors.green}
-            />
-            {timed && (
-              <Countdown
-                variant="title"
-                label={label}
-                until={isPreparing ? speakAt : deadline}
-              />
+            <Tag label={label} color={color} />
+            {sitting.timed && phase !== 'cutOff' && (
+              <Countdown variant="title" label={label} until={until} />
             )}
           </Row>
-          {phase === 'prepare' && (
+          {isFirst && (
             <Text variant="small" tone="muted">
-              {t('exams.speaking.length', {n: timeLimitSec})}
+              {t('exams.speaking.length', {n: item.timeLimitSec})}
             </Text>
           )}
-          {phase === 'recorded' && <AnswerPlayback itemId={itemId} />}
+          {phase === 'cutOff' && (
+            <Notice
+              kind="warning"
+              text={t(`exams.speaking.${canPlay ? 'partKept' : 'noneKept'}`)}
+            />
+          )}
+          {canPlay && <AnswerPlayback itemId={item.id} />}
           {isRecording && (
             <Button
               kind="second"
               icon="square"
               label={t('exams.speaking.stop')}
-              onPress={() => endTake(id)}
+              onPress={() => endTake()}
             />
           )}
-          {!isRecording && !(timed && isRecorded) && (
+          {!isRecording && !(sitting.timed && phase === 'recorded') && (
             <Button
-              kind={isRecorded ? 'plain' : 'second'}
+              kind={canPlay ? 'plain' : 'second'}
               icon="mic"
-              label={t(
-                isRecorded ? 'exams.speaking.again' : 'exams.speaking.start',
-              )}
-              disabled={status !== 'granted'}
+              label={t(`exams.speaking.${isFirst ? 'start' : 'again'}`)}
+              disabled={microphone.status !== 'granted' || phase === 'starting'}
               onPress={record}
             />
           )}

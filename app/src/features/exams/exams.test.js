@@ -1,6 +1,6 @@
-import {fireEvent} from '@testing-library/react-native';
+import {act, fireEvent} from '@testing-library/react-native';
 import {Audio} from 'expo-av';
-import {Linking} from 'react-native';
+import {AppState, Linking} from 'react-native';
 import {openApp, openTab, press, screen, type} from '../../../testing';
 import {request} from '../../services/api/request';
 import {attemptFiles} from '../../services/attemptFiles';
@@ -8,6 +8,7 @@ import {attemptFiles} from '../../services/attemptFiles';
 jest.mock('../../services/attemptFiles', () => ({
   attemptFiles: {
     download: jest.fn(async () => {}),
+    sizeOf: jest.fn(() => 9000),
     keep: jest.fn(async () => {}),
     address: async (id, name) => `file:///attempts/${id}/${name}`,
     formPart: async () => new Blob([], {type: 'audio/mp4'}),
@@ -63,4 +64,20 @@ test('a denied microphone opens Settings, and an empty recording is reported', a
   expect(attemptFiles.keep.mock.calls[0][2]).toBe('file:///recording.m4a');
   await press('Submit');
   await screen.findByText(/This recording was empty/);
+});
+
+test('a take is kept when the app goes to the background, and an empty one is taken again', async () => {
+  const listen = jest.spyOn(AppState, 'addEventListener');
+  await start(/^Speaking/, /^Task 1/);
+  attemptFiles.sizeOf.mockReturnValueOnce(0);
+  await press('Start speaking');
+  await press('Stop recording');
+  await screen.findByText(/^Your answer could not be kept/);
+
+  await press('Record again');
+  await screen.findByText('Stop recording');
+  act(() => {
+    listen.mock.lastCall[1]('background');
+  });
+  await screen.findByText(/^Part of your answer was kept/);
 });

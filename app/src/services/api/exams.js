@@ -9,9 +9,9 @@ export const startAttempt = body => request('POST', '/attempts', {body});
 export const getAttempt = id =>
   request('GET', `/attempts/${encodeURIComponent(id)}`);
 
-/** (id, {itemId: option index | text}) → {attempt} */
-export const submitAttempt = (id, answers) =>
-  request('POST', `/attempts/${id}/submit`, {body: {answers}});
+/** (id, {answers: {itemId: option index | text}, lostRecordings: {itemId: error code}}) → {attempt} */
+export const submitAttempt = (id, body) =>
+  request('POST', `/attempts/${id}/submit`, {body});
 
 export const recordingPath = (id, itemId) =>
   `/attempts/${id}/recordings/${itemId}`;
