@@ -1,5 +1,14 @@
+import {sql} from 'kysely';
 import {upsertRows} from '../db/upsert.js';
 import {sha256} from '../hash.js';
+
+const MOST_READ_BY_ID = 1000;
+
+// The version alone would not do: it starts again for a record that is withdrawn and added back.
+const STAMP =
+  sql`version || ' ' || ${sql.ref('updatedAt')} || ' ' || octet_length(data)`.as(
+    'stamp',
+  );
 
 /**
  * Stories, sentences, exam sets and community decks, each a JSON record of a kind.
@@ -12,7 +21,10 @@ export class ContentStore {
     this.cache = new Map();
   }
 
-  /** Runs `write(trx)` as the kind's only writer, and outdates every process's cache of it. */
+  /**
+   * Runs `write(trx)` as the kind's only writer, and outdates every process's cache of it.
+   * Each row that it changes needs a new `version`.
+   */
   change(kind, write) {
     return this.db.transaction().execute(async trx => {
       await trx
@@ -84,18 +96,48 @@ export class ContentStore {
       .select('revision')
       .where('kind', '=', kind)
       .executeTakeFirstOrThrow();
-    if (this.cache.get(kind)?.revision !== revision) {
-      const rows = await this.db
-        .selectFrom('content')
-        .select('data')
-        .where('kind', '=', kind)
-        .where('status', '=', 'published')
-        .execute();
-      const records = rows
-        .map(row => JSON.parse(row.data))
-        .sort((a, b) => (a.id < b.id ? -1 : 1));
-      this.cache.set(kind, {revision, records});
+    let cached = this.cache.get(kind);
+    if (cached?.revision !== revision) {
+      const entries = await this.#readChanges(
+        kind,
+        cached?.entries ?? new Map(),
+      );
+      const records = [...entries.keys()]
+        .sort()
+        .map(id => entries.get(id).record);
+      cached = {revision, entries, records};
+      this.cache.set(kind, cached);
     }
-    return this.cache.get(kind).records;
+    return cached.records;
+  }
+
+  /** (kind name, Map of id → {stamp, record}) → that map as of now. Unchanged records are not read. */
+  async #readChanges(kind, known) {
+    const stamps = this.db
+      .selectFrom('content')
+      .select(['id', STAMP])
+      .where('kind', '=', kind)
+      .where('status', '=', 'published');
+    const entries = new Map();
+    const changed = [];
+    for (const {id, stamp} of await stamps.execute()) {
+      if (known.get(id)?.stamp === stamp) {
+        entries.set(id, known.get(id));
+      } else {
+        changed.push(id);
+      }
+    }
+    if (changed.length > 0) {
+      const rows = await stamps
+        .select('data')
+        .$if(changed.length <= MOST_READ_BY_ID, query =>
+          query.where('id', 'in', changed),
+        )
+        .execute();
+      for (const {id, stamp, data} of rows) {
+        entries.set(id, {stamp, record: JSON.parse(data)});
+      }
+    }
+    return entries;
   }
 }

@@ -1,24 +1,25 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {storeRows} from '../features/editor/queries.js';
 import {startServer} from '../testing/server.js';
 import {ContentStore} from './ContentStore.js';
 
+const starting = texts => ({
+  name: 'note',
+  starter: () => Object.entries(texts).map(([id, text]) => ({id, text})),
+});
+
+const edit = (db, record, status = 'published') =>
+  new ContentStore(db).change('note', trx =>
+    storeRows(trx, 'note', [{record, status, version: 2}]),
+  );
+
 test("an upgrade brings new starter content and leaves editors' records alone", async () => {
   const {app} = await startServer();
-  const starting = texts => ({
-    name: 'note',
-    starter: () => Object.entries(texts).map(([id, text]) => ({id, text})),
-  });
   await app.content.register(
     starting({edited: 'old', improved: 'old', withdrawn: 'old'}),
   );
-  await app.content.change('note', trx =>
-    trx
-      .updateTable('content')
-      .set({data: '{"id":"edited","text":"by an editor"}', starterHash: null})
-      .where('id', '=', 'edited')
-      .execute(),
-  );
+  await edit(app.db, {id: 'edited', text: 'by an editor'});
   assert.equal((await app.content.published('note')).length, 3);
 
   await new ContentStore(app.db).register(
@@ -29,4 +30,20 @@ test("an upgrade brings new starter content and leaves editors' records alone", 
     {id: 'edited', text: 'by an editor'},
     {id: 'improved', text: 'new'},
   ]);
+});
+
+test("another process's edits are seen, and the other records are not read again", async () => {
+  const {app} = await startServer();
+  await app.content.register(starting({a: 'old', b: 'old', c: 'old'}));
+  const before = await app.content.published('note');
+  assert.equal(await app.content.published('note'), before);
+
+  await edit(app.db, {id: 'a', text: 'new'});
+  await edit(app.db, {id: 'b', text: 'old'}, 'archived');
+  const after = await app.content.published('note');
+  assert.deepEqual(after, [
+    {id: 'a', text: 'new'},
+    {id: 'c', text: 'old'},
+  ]);
+  assert.equal(after[1], before[2]);
 });
