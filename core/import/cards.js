@@ -1,8 +1,9 @@
-import {LIMITS, cardProblem} from '../cards/rules.js';
+import {LIMITS, cardProblem, deckNameProblem} from '../cards/rules.js';
 import {LANGUAGES} from '../languages.js';
 import {frontKey} from '../text.js';
 import {unguarded} from './csv.js';
 import {withoutMarkup} from './markup.js';
+import {filledCount} from './rows.js';
 import {readTable} from './table.js';
 
 const EXCERPT_LENGTH = 80;
@@ -49,7 +50,10 @@ export const cardsOfTable = (table, options = {}) => {
       back: read(cells, swap ? front : back),
       example: read(cells, example) || null,
     };
-    const problem = cardProblem(card);
+    const problem =
+      filledCount(cells.slice(table.width)) > 0
+        ? 'cells_extra'
+        : cardProblem(card);
     let key = problem ?? frontKey(card.front);
     if (byDeck) {
       card.deck = deckOf(table, cells);
@@ -57,7 +61,7 @@ export const cardsOfTable = (table, options = {}) => {
     }
     const reason =
       problem ??
-      (byDeck && !card.deck.name ? 'name_empty' : null) ??
+      (byDeck ? deckNameProblem(card.deck.name) : null) ??
       (seen.has(key) ? 'repeat' : null) ??
       (isKnown?.(card) ? 'duplicate' : null);
     if (reason) {

@@ -1,15 +1,23 @@
 import {LANGUAGES, UI_LANGUAGES, languageName} from '../languages.js';
 import {searchKey} from '../text.js';
 import {filledCount} from './rows.js';
+import {isDecoration} from './typed.js';
 
 const TITLE_ROWS = 5;
 
 const ROLE_WORDS = {
   front:
-    'front word term question phrase expression vocabulary vocab source recto mot terme vocabulaire كلمة الكلمة المصطلح السؤال الوجه کلمه واژه لغت سوال',
-  back: 'back meaning definition translation answer target verso sens signification traduction réponse معنى المعنى ترجمة الترجمة التعريف الجواب الظهر معنا ترجمه تعریف پاسخ',
+    'front word term question phrase expression vocabulary vocab source recto mot terme vocabulaire كلمة الكلمة المصطلح السؤال الوجه کلمه واژه لغت سوال palabra palavra término termo 单词 词语 शब्द',
+  back: 'back meaning definition translation answer target verso sens signification traduction réponse معنى المعنى ترجمة الترجمة التعريف الجواب الظهر معنا ترجمه تعریف پاسخ significado traducción tradução definición definição 释义 意思 翻译 अर्थ अनुवाद',
   example:
-    'example sentence context usage exemple contexte مثال المثال جملة جمله نمونه',
+    'example sentence context usage exemple contexte مثال المثال جملة جمله نمونه ejemplo exemplo 例句 उदाहरण',
+};
+const OTHER_NAMES = {
+  farsi: 'fa',
+  frances: 'fr',
+  ingles: 'en',
+  法语: 'fr',
+  英语: 'en',
 };
 const FILLER = /^(side|text|in|the|d|de|du)$/;
 
@@ -17,7 +25,7 @@ let vocabulary;
 const lookUp = word => {
   vocabulary ??= new Map([
     ...UI_LANGUAGES.map(lang => [lang, {lang}]),
-    ['farsi', {lang: 'fa'}],
+    ...Object.entries(OTHER_NAMES).map(([name, lang]) => [name, {lang}]),
     ...LANGUAGES.flatMap(lang =>
       [undefined, ...UI_LANGUAGES].map(uiLang => [
         searchKey(languageName(lang, uiLang)),
@@ -50,6 +58,9 @@ const headingOf = cell => {
   return roles.size > 1 ? {} : Object.assign({}, ...meanings);
 };
 
+/** (cell) → whether it is the name of a language. */
+export const isLanguageName = cell => Boolean(headingOf(cell).lang);
+
 /** (cells) → {columns: {front, back, example}, frontLang?, backLang?}, or null if they name no two sides. */
 export const readHeadings = cells => {
   const headings = cells.slice(0, 100).map(headingOf);
@@ -79,13 +90,15 @@ export const readHeadings = cells => {
   };
 };
 
+const isTableRule = row => row?.cells.length > 1 && isDecoration(row);
+
 /** (rows) → the index of the header row, or -1. A title above it is narrower, or set off by a blank line. */
 export const findHeader = rows =>
   rows
     .slice(0, TITLE_ROWS + 1)
     .findIndex(
       ({cells, line}, index) =>
-        readHeadings(cells) &&
+        (readHeadings(cells) || isTableRule(rows[index + 1])) &&
         (rows
           .slice(0, index)
           .every(above => filledCount(above.cells) < filledCount(cells)) ||

@@ -1,9 +1,7 @@
 import Papa from 'papaparse';
+import {MAX_LINES} from './limits.js';
 
-const MAX_LINES = 500_000;
-
-/** (text) → how many line breaks it holds. */
-export const lineBreaks = text =>
+const lineBreaks = text =>
   text.includes('\n') ? text.split('\n').length - 1 : 0;
 
 /** (cells) → how many are not blank. */
@@ -37,23 +35,23 @@ const tameQuotes = (text, separator) => {
 };
 
 /**
- * (text with \n line ends, separator, rowSeparator?) → [{line, cells}] without blank rows, or null
- * when there are far too many. Quotes mean nothing once a `rowSeparator` is given, as in Quizlet.
+ * (text with \n line ends, separator, rowSeparator?, first line's number?) → [{line, cells}] without
+ * blank rows, or null when there are far too many.
+ * Quotes mean nothing once a `rowSeparator` is given, as in Quizlet.
  */
-export const splitRows = (text, separator, rowSeparator) => {
+export const splitRows = (text, separator, rowSeparator, firstLine = 1) => {
   const records = rowSeparator
     ? text.split(rowSeparator, MAX_LINES).map(row => row.split(separator))
     : Papa.parse(text.includes('"') ? tameQuotes(text, separator) : text, {
         delimiter: separator,
         newline: '\n',
-        preview: MAX_LINES,
       }).data;
   if (records.length >= MAX_LINES) {
     return null;
   }
   const between = lineBreaks(rowSeparator || '\n');
   const rows = [];
-  let line = 1;
+  let line = firstLine;
   for (const cells of records) {
     if (filledCount(cells) > 0) {
       rows.push({line, cells});

@@ -1,5 +1,6 @@
 import {findHeader} from './header.js';
 import {filledCount, splitRows, usualWidth} from './rows.js';
+import {LIST_MARK} from './typed.js';
 
 // Tabs and pipes hardly occur in a sentence. The last few are how people type a list by hand.
 const UNLIKE_PROSE = ['\t', '|'];
@@ -10,12 +11,19 @@ const SEPARATORS = [
   ' - ',
   ' – ',
   ' — ',
+  '=>',
+  '->',
+  '→',
   '=',
   ':',
   '؛',
   '،',
+  '，',
+  '：',
+  '—',
 ];
 const SAMPLE_CHARACTERS = 30_000;
+const LIST_MARKS = new RegExp(LIST_MARK.source, 'gmu');
 const QUOTED_CELL = /(^|[\n\t,;|] ?)"([^"]*(?:""[^"]*)*)"(?= ?[\n\t,;|]|$)/g;
 
 /** A header settles it. Otherwise each split row scores, more when evenly and with no space after. */
@@ -46,6 +54,8 @@ export const guessSeparator = (text, rowSeparator) => {
   const sample = text
     .trimStart()
     .slice(0, SAMPLE_CHARACTERS)
+    .replace(LIST_MARKS, '')
+    .replaceAll('\u00a0', ' ')
     .replace(
       QUOTED_CELL,
       (_, before, cell) => before + cell.replace(/[^\p{L}]/gu, '_'),

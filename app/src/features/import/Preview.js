@@ -10,7 +10,12 @@ import SkippedRows from './SkippedRows';
 const Preview = ({draft, preview: {cards, skipped}, languages}) => {
   const {t} = useTranslation();
   const [adjusting, setAdjusting] = useState(false);
-  const isOneColumn = draft.table?.available.length === 1;
+  const {table, options} = draft;
+  const isOneColumn = table?.available.length === 1;
+  const used = Object.values({...table?.columns, ...options.columns}).concat(
+    table?.deckColumns,
+  );
+  const hasUnused = table?.available.some(({index}) => !used.includes(index));
   return (
     <>
       <Panel>
@@ -18,7 +23,8 @@ const Preview = ({draft, preview: {cards, skipped}, languages}) => {
           {t('import.preview', {count: cards.length})}
         </Text>
         {isOneColumn && <Notice kind="warning" text={t('import.oneColumn')} />}
-        {draft.table?.rows.length === 0 && !draft.isStale && (
+        {hasUnused && <Notice text={t('import.unusedColumns')} />}
+        {table?.rows.length === 0 && !draft.isStale && (
           <Notice kind="warning" text={t('import.noRows')} />
         )}
         <Row>
@@ -27,7 +33,7 @@ const Preview = ({draft, preview: {cards, skipped}, languages}) => {
             kind="plain"
             icon="repeat"
             label={t('import.swap')}
-            onPress={() => draft.setOption({swap: !draft.options.swap})}
+            onPress={() => draft.setOption({swap: !options.swap})}
           />
           <Button
             grow
