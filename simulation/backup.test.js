@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
+import fc from 'fast-check';
 import {DAY_MS, MINUTE_MS, byPosition, scheduleOf, toIso} from '#core';
 import {readBackup, restoreBackup, writeBackup} from '#core/backup';
 import {actions} from '#core/sync';
+import {checksumOf} from '../core/backup/file.js';
 import {startServer} from '../server/testing/server.js';
+import {FRENCH, words} from './support/account.js';
 import {Device} from './support/Device.js';
 import {inProcess} from './support/servers.js';
 import {holdTime} from './support/time.js';
@@ -12,8 +15,6 @@ import {holdTime} from './support/time.js';
 const {app} = await startServer();
 const time = holdTime(Date.now());
 after(time.stop);
-
-const FRENCH = {name: 'French', frontLang: 'fr', backLang: 'en'};
 
 const newDevice = (deviceKey = randomUUID()) =>
   new Device(inProcess(app), deviceKey).signIn();
@@ -244,13 +245,7 @@ test("another account's deck of the same name takes the cards, with both histori
 
 test('a restore that the disk cannot hold writes nothing', async () => {
   const source = await newDevice();
-  await act(
-    source,
-    actions.addDeck(
-      FRENCH,
-      Array.from({length: 400}, (_, n) => ({front: `mot ${n}`, back: 'word'})),
-    ),
-  );
+  await act(source, actions.addDeck(FRENCH, words(400)));
   const device = await newDevice();
   device.disk.room = 1;
   await assert.rejects(restore(device, await backUp(source)), {
@@ -279,4 +274,72 @@ test('a card that was merged after the backup, then deleted with its twin, retur
   await second.sync();
   assert.equal(cardOf(second, 'pain')?.intervalDays, 3.25);
   assert.deepEqual(await restore(second, backup), []);
+});
+
+const ODD_VALUES = [
+  ...[undefined, null, true, [], {}, -1, 0, 0.5, 36_501, 1e9 + 1, 1e308],
+  ...['', ' ', '\0', '\ud800', 'x'.repeat(65), 'x'.repeat(2001)],
+  ...['02-30T00', '01-01T24', '13-01T00'].map(day => `2025-${day}:00:00.000Z`),
+  ...['1969', '1970', '8999', '9999'].map(
+    year => `${year}-01-01T00:00:00.000Z`,
+  ),
+  'ABCDEF00-0000-4000-8000-000000000000',
+];
+
+/** (a JSON value) → [holder, key] of everything in it. */
+const placesIn = value =>
+  value && typeof value === 'object'
+    ? Object.keys(value).flatMap(key => [[value, key], ...placesIn(value[key])])
+    : [];
+
+test('a backup with any value spoilt is refused, or else restores whole', async () => {
+  const {backup} = await studied();
+  const places = placesIn(backup);
+  const spoilt = fc.nat(places.length - 1).chain(place => {
+    // The value of the same field elsewhere makes a repeated id.
+    const twins = places.filter(([, key]) => key === places[place][1]);
+    return fc.tuple(
+      fc.constant(place),
+      fc.constantFrom(
+        ...ODD_VALUES,
+        ...twins.map(([holder, key]) => holder[key]),
+      ),
+    );
+  });
+  const outcomes = new Set();
+  const check = async ([place, value]) => {
+    const data = structuredClone(backup);
+    const [holder, key] = placesIn(data)[place];
+    holder[key] = value;
+    const text = JSON.stringify({
+      format: 'language-exam-prep-backup',
+      version: 1,
+      checksum: checksumOf(data),
+      data,
+    });
+    let read;
+    try {
+      read = readBackup(text);
+    } catch (error) {
+      assert.equal(error.code, 'backup_damaged');
+      outcomes.add('refused');
+      return;
+    }
+    const device = await newDevice();
+    await restore(device, read);
+    await device.sync();
+    assert.deepEqual(device.store.state.refused, [], key);
+    assert.equal(device.collection.decks().length, read.decks.length, key);
+    const fronts = read.decks.map(
+      deck => new Set(deck.cards.map(card => card.front)).size,
+    );
+    assert.equal(
+      device.collection.cardCount(),
+      fronts.reduce((a, b) => a + b, 0),
+      key,
+    );
+    outcomes.add('restored');
+  };
+  await fc.assert(fc.asyncProperty(spoilt, check), {seed: 1, numRuns: 600});
+  assert.equal(outcomes.size, 2);
 });

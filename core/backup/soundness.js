@@ -23,9 +23,12 @@ const shaped = checks => {
 
 const isId = matches(/^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i);
 const isLanguage = matches(/^[a-z]{2,3}(-[A-Za-z0-9]{2,8}){0,2}$/);
-const isChangeId = matches(/^[^\0]{1,64}$/u);
+const isChangeId = matches(/^[^\0\p{Cs}]{1,64}$/u);
 const isIsoShaped = matches(/^[1-8]\d{3}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/);
-const isTime = value => isIsoShaped(value) && Date.parse(value) >= 0;
+// A Date would carry 30 February over into March.
+const isRealDay = (date, iso) =>
+  date >= 0 && date.getUTCDate() === Number(iso.slice(8, 10));
+const isTime = value => isIsoShaped(value) && isRealDay(new Date(value), value);
 const isInterval = between(0, MAX_INTERVAL_DAYS);
 const isCount = value => Number.isInteger(value) && between(0, 1e9)(value);
 
@@ -59,7 +62,7 @@ const isDeck = shaped({
   frontLang: isLanguage,
   backLang: isLanguage,
   typeAnswer: flag => typeof flag === 'boolean',
-  sourceCommunityId: optional(matches(/^[^\0]{0,100}$/u)),
+  sourceCommunityId: optional(matches(/^[^\0\p{Cs}]{0,100}$/u)),
   createdAt: isTime,
   textId: isChangeId,
   cards: listOf(card => hasCardFields(card) && !cardProblem(card)),
@@ -68,10 +71,11 @@ const isDeck = shaped({
 const hasFields = shaped({createdAt: isTime, decks: listOf(isDeck)});
 
 const areDistinct = records =>
-  new Set(records.map(({id}) => id)).size === records.length;
+  ['id', 'textId'].every(
+    key => new Set(records.map(record => record[key])).size === records.length,
+  );
 
 /** (a backup's `data`) → whether every record of it is whole and valid. */
 export const isSound = data =>
   hasFields(data) &&
-  areDistinct(data.decks) &&
-  areDistinct(data.decks.flatMap(deck => deck.cards));
+  areDistinct(data.decks.flatMap(deck => [deck, ...deck.cards]));
