@@ -13,6 +13,8 @@ export const pickTextFile = textPicker(
     }),
 );
 
+export const pickOwnFile = pickTextFile;
+
 /** ({bytes, code}, media types) → the chosen File, if any. Only the web's Editor console uploads. */
 export const pickUpload = async (limit, types) => {
   const asset = await pickAsset(limit, types);

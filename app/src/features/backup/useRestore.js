@@ -6,7 +6,7 @@ import {
 } from '@exam-prep/core/backup';
 import {useState} from 'react';
 import {useTask} from '../../components';
-import {pickTextFile} from '../../services/files';
+import {pickOwnFile} from '../../services/files';
 import {newId} from '../../services/ids';
 import {
   commit,
@@ -32,7 +32,7 @@ export const useRestore = () => {
 
   const pick = useTask(async () => {
     setOutcome(null);
-    const file = await pickTextFile(FILE_LIMIT);
+    const file = await pickOwnFile(FILE_LIMIT);
     if (!file) {
       return;
     }

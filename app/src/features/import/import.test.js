@@ -3,28 +3,33 @@ import {getDocumentAsync} from 'expo-document-picker';
 import {File} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import {addDeck, openApp, openTab, press, screen, type} from '../../../testing';
+import {pickTextFile} from '../../services/files';
 import {getCollection} from '../../store/collection';
 import {syncNow} from '../../store/sync';
 import {CardImporter} from '.';
 
 jest.mock('expo-document-picker', () => ({getDocumentAsync: jest.fn()}));
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn(async () => {})}));
+// A phone has these packages in place of Node's own modules.
+jest.mock('buffer', () => jest.requireActual('buffer/'));
+jest.mock('string_decoder', () => jest.requireActual('string_decoder/'));
 jest.mock('expo-file-system', () => {
-  const texts = new Map();
+  const files = new Map();
   return {
     Paths: {cache: 'file:///cache'},
     File: class {
       constructor(...parts) {
         this.uri = parts.join('/');
       }
-      create() {
-        texts.set(this.uri, '');
+      create() {}
+      write(content) {
+        files.set(this.uri, Buffer.from(content));
       }
-      write(text) {
-        texts.set(this.uri, text);
+      async bytes() {
+        return new Uint8Array(files.get(this.uri));
       }
       async text() {
-        return texts.get(this.uri);
+        return files.get(this.uri).toString();
       }
     },
   };
@@ -64,6 +69,20 @@ test('a chosen file becomes a deck, whose cards can be searched', async () => {
   expect(getCollection().decks()).toMatchObject([
     {name: 'Seasons', frontLang: 'fr', backLang: 'fa'},
   ]);
+});
+
+test('a file is read as a browser would read it', async () => {
+  const list = 'été\tتابستان 😀';
+  const read = async bytes => {
+    new File('file:///list.txt').write(bytes);
+    willPick('file:///list.txt');
+    return (await pickTextFile({bytes: 100})).text;
+  };
+  const marked = encoding => Buffer.from(`\ufeff${list}`, encoding);
+  expect(await read(marked('utf8'))).toBe(list);
+  expect(await read(marked('utf16le'))).toBe(list);
+  expect(await read(marked('utf16le').swap16())).toBe(list);
+  expect(await read(Buffer.from('thé vert', 'latin1'))).toBe('th\ufffd vert');
 });
 
 test('a backup goes to the share sheet, and restores on a new phone', async () => {
