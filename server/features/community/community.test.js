@@ -29,6 +29,14 @@ test('a language gets each topic in English and French, in the table’s order',
   assert.equal(french.at(-1).id, 'fr-fa-connectors');
 });
 
+test('the id of a deck’s copies is the same in every release', async () => {
+  const {decks} = await decksFor('en');
+  assert.equal(
+    decks.find(deck => deck.id === 'fr-en-housing').copyId,
+    'e24c7d88-482e-8783-813a-7b86ebea90cf',
+  );
+});
+
 test('French nouns show their gender, and English verbs their "to"', async () => {
   const {decks} = await decksFor('en');
   const fronts = new Map(

@@ -1,9 +1,26 @@
-import {language, list, object} from '../../schemas.js';
+import {createHash} from 'node:crypto';
+import {language, list, object, uuid} from '../../schemas.js';
 import {communityDeckKind} from './kind.js';
 
 // Editors' decks have no position unless they are given one, and come first.
 const inListOrder = (a, b) =>
   (a.position ?? 0) - (b.position ?? 0) || a.name.localeCompare(b.name);
+
+/** (community deck id) → a version 8 UUID. Learners' copies carry it, so it must never change. */
+const copyIdOf = id =>
+  createHash('sha256')
+    .update(id)
+    .digest('hex')
+    .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+
+const {schema: stored} = communityDeckKind;
+const listed = {
+  ...stored,
+  properties: {
+    ...stored.properties,
+    copyId: {...uuid, description: "The id to give the learner's copy"},
+  },
+};
 
 export default async app => {
   await app.content.register(communityDeckKind);
@@ -17,7 +34,7 @@ export default async app => {
         querystring: object({}, {lang: language}),
         response: {
           200: object({
-            decks: list(communityDeckKind.schema),
+            decks: list(listed),
             langs: list(language),
           }),
         },
@@ -27,7 +44,10 @@ export default async app => {
       const all = await app.content.published(communityDeckKind.name);
       const lang = query.lang ?? user.nativeLang;
       return {
-        decks: all.filter(deck => deck.lang === lang).sort(inListOrder),
+        decks: all
+          .filter(deck => deck.lang === lang)
+          .sort(inListOrder)
+          .map(deck => ({...deck, copyId: copyIdOf(deck.id)})),
         langs: [...new Set(all.map(deck => deck.lang))].sort(),
       };
     },

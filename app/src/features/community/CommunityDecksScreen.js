@@ -21,7 +21,7 @@ const CommunityDecksScreen = () => {
   );
   const copies = useCollection(
     collection =>
-      new Map(collection.decks().map(deck => [deck.sourceCommunityId, deck])),
+      new Set(collection.decks().map(deck => deck.sourceCommunityId)),
   );
 
   const decks = remote.data?.decks ?? [];

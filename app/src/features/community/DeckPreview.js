@@ -1,4 +1,4 @@
-import {actions} from '@exam-prep/core/sync';
+import {addCommunityDeck, copyOf} from '@exam-prep/core/community';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
@@ -17,25 +17,11 @@ const MOST_SHOWN = 30;
 const DeckPreview = ({deck, added, onClose}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {id, name, lang, targetLang, cards} = deck;
-
-  const addCopy = async () => {
-    const fields = {
-      name,
-      frontLang: targetLang,
-      backLang: lang,
-      sourceCommunityId: id,
-    };
-    const [{record}] = await commit(actions.addDeck(fields, cards));
-    return record;
-  };
+  const {name, lang, targetLang, cards} = deck;
   const open = useTask(async route => {
-    const copy =
-      getCollection()
-        .decks()
-        .find(own => own.sourceCommunityId === id) ?? (await addCopy());
+    await commit(addCommunityDeck(deck));
     onClose();
-    navigation.navigate(route, {deckId: copy.id});
+    navigation.navigate(route, {deckId: copyOf(getCollection(), deck).id});
   });
 
   return (

@@ -1,5 +1,5 @@
 import {request} from './request';
 
-/** (the learner's language) → {decks: [{id, name, lang, targetLang, cards}], langs} */
+/** (the learner's language) → {decks: [{id, copyId, name, lang, targetLang, cards}], langs} */
 export const getCommunityDecks = lang =>
   request('GET', '/community-decks', {query: {lang}});
