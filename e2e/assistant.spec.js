@@ -1,8 +1,4 @@
-import {
-  completion,
-  mockProvider,
-  refusing,
-} from '../server/testing/provider.js';
+import {completion, refusing} from '../server/testing/provider.js';
 import {
   choice,
   correctionReply,
@@ -10,33 +6,18 @@ import {
   wordReply,
 } from '../server/testing/assistant.js';
 import {
-  LOOKS,
   button,
-  checkLook,
   expect,
   field,
   newLearner,
   openTab,
-  ownServer,
   press,
   signIn,
   stringsFor,
-  test as base,
+  test,
+  testEveryLook,
   text,
 } from './support/index.js';
-
-const test = base.extend({
-  ai: [
-    async ({}, provide) => {
-      const provider = await mockProvider();
-      const server = await ownServer(provider.env);
-      await provide({...provider, url: server.url});
-      await server.close();
-      provider.close();
-    },
-    {scope: 'worker'},
-  ],
-});
 
 const openChat = async (page, url, settings) => {
   const learner = await newLearner(url, {examTarget: 'tcf', ...settings});
@@ -66,6 +47,7 @@ const messagesOf = async learner =>
 test('check 9: declining consent sends nothing and returns to Home', async ({
   page,
   ai,
+  t,
 }) => {
   ai.answerWith(refusing(400));
   const learner = await newLearner(ai.url);
@@ -101,10 +83,8 @@ test('check 9: declining consent sends nothing and returns to Home', async ({
 
   await openTab(page, 'Home');
   await press(page, 'Settings');
-  await press(page, stringsFor()('settings.aiWithdraw'));
-  await expect(
-    text(page, stringsFor()('settings.aiNotConsented')),
-  ).toBeVisible();
+  await press(page, t('settings.aiWithdraw'));
+  await expect(text(page, t('settings.aiNotConsented'))).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -118,7 +98,7 @@ test('with no provider, the suggestions work from the app’s own data', async (
   await page.keyboard.type('aiment');
   await page.keyboard.press('Enter');
   await expect(text(page, 'aimer', {exact: true})).toBeVisible();
-  await press(page, 'Save to deck');
+  await press(page, /^Save (word|to deck)$/);
   await expect
     .poll(async () => (await learner.pull()).cards)
     .toMatchObject([{front: 'aimer'}]);
@@ -163,6 +143,7 @@ test('with no provider, the suggestions work from the app’s own data', async (
   await page.reload();
   await expect(text(page, 'Free chat needs an AI provider')).toBeInViewport();
   await expect(text(page, 'Your score: 6 of 6')).toBeVisible();
+  await press(page, 'Show earlier messages');
   await expect(text(page, 'From the app · not AI')).toHaveCount(6);
   await expect(text(page, 'AI · can be wrong')).toHaveCount(0);
 });
@@ -172,19 +153,21 @@ test('Start task opens the part that was found, with a provider and without', as
   server,
   ai,
 }) => {
-  const start = async () => {
-    await expect(text(page, 'TCF, part 3')).toBeVisible();
+  const start = async learner => {
     await press(page, 'Start task');
-    await expect(page).toHaveURL(/tcf.*(reading|listening).*3/);
+    const [{payload}] = (await messagesOf(learner)).at(-1).actions;
+    const {exam, skill, part, level} = payload;
+    expect([exam, level]).toEqual(['tcf', 'B1']);
+    await expect(page).toHaveURL(new RegExp(`tcf.*${skill}.*${part}`));
   };
-  await openChat(page, server.url);
+  const unaided = await openChat(page, server.url);
   await suggest(page, 'task', 'B1');
-  await start();
+  await start(unaided);
 
-  await openChat(page, ai.url);
+  const aided = await openChat(page, ai.url);
   ai.answerWith(choice('task', {level: 'B1'}));
   await say(page, 'Un exercice B1, s’il te plaît');
-  await start();
+  await start(aided);
 });
 
 test('with a provider, the learner’s own words choose the skill', async ({
@@ -195,7 +178,7 @@ test('with a provider, the learner’s own words choose the skill', async ({
   ai.answerWith(choice('explain', {subject: 'bail'}), wordReply());
   await say(page, 'What does bail mean?');
   await expect(text(page, '/baj/')).toBeVisible();
-  await press(page, 'Save to deck');
+  await press(page, /^Save (word|to deck)$/);
   await expect
     .poll(async () => (await learner.pull()).cards)
     .toMatchObject([{front: 'bail', back: 'lease'}]);
@@ -310,24 +293,28 @@ test('a long chat opens at its end, pages back, and keeps its box above the keyb
   await expect(text(page, 'Note 17.')).toBeInViewport();
   await expect(button(page, 'Send')).toBeInViewport({ratio: 1});
   await press(page, 'Show earlier messages');
+  await expect(text(page, 'Note 3.')).toBeVisible();
+  await press(page, 'Show earlier messages');
   await expect(text(page, 'Note 1.')).toBeVisible();
   await expect(button(page, 'Show earlier messages')).toHaveCount(0);
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`the assistant is whole and accessible: ${name}`, async ({page, ai}) => {
-    const t = stringsFor(settings.uiLang);
+testEveryLook(
+  'the assistant is whole and accessible',
+  async ({page, context, ai, settings, t, look: lookAt}) => {
     const look = async (screen, key) => {
       await text(page, t(key)).last().waitFor();
-      await checkLook(page, `assistant-${screen}-${name}`);
+      await lookAt(`assistant-${screen}`);
     };
-    await page.setViewportSize(viewport);
-    await openChat(page, ai.url, settings);
+    const learner = await newLearner(ai.url, {examTarget: 'tcf', ...settings});
+    await signIn(page, learner, 'assistant');
+    await look('consent', new URL(ai.env.AI_BASE_URL).hostname);
+    await press(page, t('consent.accept'));
     await look('empty', 'assistant.skills.deck');
     ai.answerWith(wordReply());
     await suggest(page, 'explain', null, t);
     await say(page, 'bail', t);
-    await look('word', 'assistant.saveWord');
+    await look('word', '/baj/');
     await suggest(page, 'correct', null, t);
     await field(page, t('assistant.message')).fill('Je suis trente ans.');
     await look('writing', 'assistant.skills.correct');
@@ -345,7 +332,9 @@ for (const {name, settings, viewport} of LOOKS) {
     await look('quiz', '____');
     await page.getByRole('log').getByRole('button').last().click();
     await look('marked', 'assistant.next');
-    await suggest(page, 'task', t('assistant.myLevel'), t);
+    await suggest(page, 'task', null, t);
+    await look('levels', 'assistant.otherLevel');
+    await press(page, t('assistant.myLevel'));
     await look('task', 'assistant.startTask');
     await suggest(page, 'lessons', 'A1', t);
     await look('lessons', '· A1');
@@ -355,5 +344,7 @@ for (const {name, settings, viewport} of LOOKS) {
     ai.answerWith(refusing(400));
     await say(page, 'سلام، حالت چطور است؟', t);
     await look('failed', 'common.retry');
-  });
-}
+    await context.setOffline(true);
+    await look('offline', 'common.offline');
+  },
+);

@@ -1,20 +1,16 @@
-import {readFile, readdir} from 'node:fs/promises';
-import {join} from 'node:path';
-import {CONTENT_DIR} from '../server/content/files.js';
+import {starterMedia} from '../server/testing/editor.js';
 import {runCommand} from '../server/testing/process.js';
 import {chooseFile} from './support/files.js';
 import {
-  LOOKS,
   button,
-  checkLook,
   expect,
   field,
   newLearner,
   ownServer,
   press,
   signIn,
-  stringsFor,
   test as shared,
+  testEveryLook,
   text,
 } from './support/index.js';
 
@@ -52,12 +48,6 @@ const pick = (page, name) =>
 const finish = async (page, label) => {
   await press(page, label);
   await expect(button(page, 'New')).toBeVisible();
-};
-
-const mediaFile = async extension => {
-  const folder = join(CONTENT_DIR, 'media');
-  const name = (await readdir(folder)).find(one => one.endsWith(extension));
-  return {name, buffer: await readFile(join(folder, name))};
 };
 
 test('a learner is not shown the console, and does not run its code', async ({
@@ -147,11 +137,16 @@ test('a community deck is filled through the card importer', async ({
   await signIn(page, editor, 'editor?kind=community-decks');
   await press(page, 'New');
   await field(page, 'Deck name').fill('Hockey');
+  await press(page, 'Import cards');
   await field(page, 'Paste your words').fill('la rondelle, puck\nle but, goal');
   await press(page, 'Add 2 cards');
   await press(page, '2. le but');
   await field(page, 'Back').fill('');
   await press(page, '1. la rondelle');
+  await field(page, 'Back').fill('');
+  await press(page, 'Publish');
+  await expect(text(page, 'Card 1 has no back.')).toBeInViewport();
+  await field(page, 'Back').fill('puck');
   await press(page, 'Publish');
   await expect(text(page, 'Card 2 has no back.')).toBeInViewport();
   await field(page, 'Back').fill('net');
@@ -161,6 +156,34 @@ test('a community deck is filled through the card importer', async ({
   await press(learner, /^Hockey/);
   await expect(text(learner, 'la rondelle')).toBeVisible();
   await expect(text(learner, 'net', {exact: true})).toBeVisible();
+});
+
+test('a pasted list is not lost without a question, and cannot overfill a deck', async ({
+  page,
+  editor,
+  t,
+}) => {
+  await signIn(page, editor, 'editor?kind=community-decks');
+  await press(page, 'New');
+  await press(page, 'Import cards');
+  const list = Array.from({length: 2001}, (_, n) => `mot ${n}, word ${n}`);
+  await chooseFile(page, 'Choose a file', {
+    name: 'words.csv',
+    buffer: Buffer.from(list.join('\n')),
+  });
+  await press(page, 'Add 2,001 cards');
+  await expect(text(page, /at most 2,000 cards/)).toBeInViewport();
+
+  await press(page, t('import.removeFile'));
+  await field(page, 'Paste your words').fill(list[0]);
+  for (const leave of [() => press(page, 'Close'), () => page.goBack()]) {
+    await leave();
+    await press(page, 'Keep editing');
+    await expect(field(page, 'Paste your words')).toHaveValue(/^mot 0,/);
+  }
+  await press(page, 'Close');
+  await press(page, 'Discard');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a Tatoeba draft is corrected, published and practised with its credit', async ({
@@ -219,12 +242,12 @@ test('an exam item is edited, with a picture and audio, and sat by a learner', a
   await field(page, 'Search').fill('celpip-listening-4-');
   await press(page, /Part 4: News item/);
   await page.getByRole('switch', {name: 'Picture'}).click();
-  await chooseFile(page, 'Choose a file: Picture', await mediaFile('.png'));
+  await chooseFile(page, 'Choose a file: Picture', await starterMedia('.png'));
   await field(page, 'Description').fill('A newsroom');
-  await chooseFile(page, 'Choose a file: Audio', await mediaFile('.png'));
+  await chooseFile(page, 'Choose a file: Audio', await starterMedia('.png'));
   await expect(text(page, /Audio must be MP3/)).toBeVisible();
   const uploaded = page.waitForResponse(/editor\/media/);
-  await chooseFile(page, 'Choose a file: Audio', await mediaFile('.m4a'));
+  await chooseFile(page, 'Choose a file: Audio', await starterMedia('.m4a'));
   const {url} = await (await uploaded).json();
 
   await button(page, /^2\. /).last().click();
@@ -236,6 +259,8 @@ test('an exam item is edited, with a picture and audio, and sat by a learner', a
     text(page, 'The key must be one of the options.'),
   ).toBeInViewport();
   await pick(page, 'B. A child');
+  await press(page, 'Archive');
+  await expect(text(page, /could not sit this part/)).toBeInViewport();
   await finish(page, 'Save');
 
   await learner.patch('/me', {examTarget: 'celpip'});
@@ -250,26 +275,34 @@ test('an exam item is edited, with a picture and audio, and sat by a learner', a
   await expect(text(sitting, /Who rang the bell/)).toBeVisible();
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`the console is whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    const look = screen => checkLook(page, `editor-${screen}-${name}`);
-    await page.setViewportSize(viewport);
+testEveryLook(
+  'the console is whole and accessible',
+  async ({page, server, settings, t, look}) => {
+    const open = path => page.goto(`${server.url}/app/editor${path}`);
     await signIn(page, await newEditor(server, settings), 'editor');
     await button(page, t('exams.next')).waitFor();
-    await look('list');
+    await look('editor-list');
     await press(page, t('editor.new'));
     await press(page, t('editor.publish'));
     await text(page, 'The topic is empty.').waitFor();
-    await look('problems');
+    await look('editor-problems');
     await field(page, t('editor.fields.options')).scrollIntoViewIfNeeded();
-    await look('question');
-    await page.goto(`${server.url}/app/editor/sentences?id=home-01`);
-    await press(page, /^[2۲]\. /);
+    await look('editor-question');
+
+    await open('?kind=sentences');
+    await press(page, t('editor.tatoeba'));
+    await look('editor-tatoeba');
+    await open('/sentences?id=home-01');
+    await press(page, /^[2۲٢]\. /);
     await field(page, t('editor.fields.meaning')).scrollIntoViewIfNeeded();
-    await look('sentence');
-  });
-}
+    await look('editor-sentence');
+    await open('/stories?id=fr-b2-objets-trouves');
+    await field(page, t('editor.fields.text')).scrollIntoViewIfNeeded();
+    await look('editor-story');
+    await open('/community-decks');
+    await press(page, t('editor.importCards'));
+    await field(page, t('import.paste')).fill('la rondelle, puck');
+    await button(page, t('import.add', {count: 1})).waitFor();
+    await look('editor-import');
+  },
+);

@@ -1,26 +1,23 @@
 import {toIso} from '#core';
 import {push} from '../server/testing/records.js';
 import {
-  LOOKS,
+  AWKWARD_WORDS,
+  THREE_WORDS,
   button,
-  checkLook,
   expect,
   holdSpeechAt,
-  newLearner,
   openTab,
   press,
   readyForOffline,
   recordSpeech,
   signIn,
-  stringsFor,
   test,
+  testEveryLook,
   text,
 } from './support/index.js';
 
 const WORDS = [
-  ['pain', 'bread'],
-  ['eau', 'water'],
-  ['lait', 'milk'],
+  ...THREE_WORDS,
   ['sel', 'salt'],
   ['riz', 'rice'],
   ['miel', 'honey'],
@@ -276,21 +273,12 @@ test('no deck, an empty deck and an unknown deck each say so', async ({
   await expect(text(page, 'This no longer exists.')).toBeVisible();
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`the player is whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    const learner = await newLearner(server.url, settings);
-    await learner.addDeck([['le déménagement', 'اسباب‌کشی'], ...WORDS], {
-      name: 'Logement',
-      backLang: 'fa',
-    });
+testEveryLook(
+  'the player is whole and accessible',
+  async ({page, learner, t, look}) => {
+    await learner.addDeck(AWKWARD_WORDS, {name: 'Logement', backLang: 'fa'});
     await withoutFloatingWindows(page);
     await recordSpeech(page);
-    await page.setViewportSize(viewport);
-    const look = screen => checkLook(page, `${screen}-${name}`);
 
     await signIn(page, learner, 'player?mode=shadowing');
     await button(page, /^Logement/).waitFor();
@@ -305,5 +293,5 @@ for (const {name, settings, viewport} of LOOKS) {
     await press(page, t('common.close'));
     await page.getByRole('slider').last().scrollIntoViewIfNeeded();
     await look('player-settings');
-  });
-}
+  },
+);

@@ -1,21 +1,7 @@
 import {isDeepStrictEqual} from 'node:util';
-import {searchKey} from '#core';
 import {ApiError, notFound} from '../../errors.js';
-import {allRows, findRow, revisionOf, storeRows} from './queries.js';
+import {findRow, storeRows} from './queries.js';
 import {shapeProblems} from './shapeProblems.js';
-
-const textsOf = value => {
-  if (typeof value === 'string') {
-    return [value];
-  }
-  return Object.values(value ?? {}).flatMap(textsOf);
-};
-
-// Editors' latest work comes first, then the starter records.
-const editedAt = row => (row.starterHash ? '' : row.updatedAt);
-const compare = (a, b) => Number(a > b) - Number(a < b);
-const inListOrder = (a, b) =>
-  compare(editedAt(b), editedAt(a)) || compare(a.id, b.id);
 
 const refuseProblems = problems => {
   if (problems.length > 0) {
@@ -24,39 +10,11 @@ const refuseProblems = problems => {
   }
 };
 
-/** The records of one kind, as editors see them: published, drafts and archived. */
+/** Reads, checks and saves the records of one kind: published, drafts and archived. */
 export class Shelf {
-  constructor(content, {kind, brief, checks, isNeeded}) {
-    Object.assign(this, {content, kind, brief, checks, isNeeded});
+  constructor(content, {kind, checks, keepNeeded}) {
+    Object.assign(this, {content, kind, checks, keepNeeded});
     this.shapeProblems = shapeProblems(kind.schema);
-  }
-
-  async #index() {
-    const {db} = this.content;
-    const revision = await revisionOf(db, this.kind.name);
-    if (this.index?.revision !== revision) {
-      const rows = (await allRows(db, this.kind.name)).sort(inListOrder);
-      const entries = rows.map(({id, status, record}) => ({
-        status,
-        line: {id, ...this.brief(record)},
-        words: searchKey(textsOf(record).join(' ')),
-      }));
-      this.index = {revision, entries};
-    }
-    return this.index.entries;
-  }
-
-  async list({q, status, offset, limit}) {
-    const wanted = searchKey(q).split(' ');
-    const found = (await this.#index()).filter(
-      entry =>
-        entry.status === status &&
-        wanted.every(word => entry.words.includes(word)),
-    );
-    return {
-      total: found.length,
-      records: found.slice(offset, offset + limit).map(entry => entry.line),
-    };
   }
 
   async read(id, db = this.content.db) {
@@ -70,9 +28,20 @@ export class Shelf {
   /** Only a record that learners will see has to be finished. */
   async problems({record, status}, db = this.content.db) {
     const misshapen = this.shapeProblems(record);
-    if (misshapen.length > 0 || status !== 'published') {
+    if (status !== 'published') {
       return misshapen;
     }
+    const unfinished = this.#unfinished(db, record);
+    if (misshapen.length === 0) {
+      return unfinished;
+    }
+    // Those checks assume the schema, so they may not get through a record that breaks it.
+    const others = await unfinished.catch(() => []);
+    const named = new Set(misshapen.map(({field}) => field));
+    return [...misshapen, ...others.filter(({field}) => !named.has(field))];
+  }
+
+  async #unfinished(db, record) {
     return [
       ...this.kind.problems(record),
       ...((await this.checks?.(db, record)) ?? []),
@@ -110,9 +79,9 @@ export class Shelf {
       const message = 'Someone else saved a newer version of this record.';
       throw new ApiError(409, 'edit_conflict', message);
     }
-    if (status !== 'published' && (await this.isNeeded?.(trx, record))) {
-      const message = 'Archive its episodes, or move them out of it, first.';
-      throw new ApiError(409, 'series_in_use', message);
+    if (stored?.status === 'published') {
+      const successor = status === 'published' ? record : null;
+      await this.keepNeeded?.(trx, stored.record, successor);
     }
     const row = {record, status, version: version + 1};
     await storeRows(trx, this.kind.name, [row]);

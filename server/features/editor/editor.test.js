@@ -1,20 +1,17 @@
 import assert from 'node:assert/strict';
-import {readFile, readdir} from 'node:fs/promises';
-import {join} from 'node:path';
 import {test} from 'node:test';
-import {EDITOR_LIMITS} from '#core/editor';
+import fc from 'fast-check';
+import {partsOf} from '#core/exams';
 import {buildApp} from '../../app.js';
-import {CONTENT_DIR} from '../../content/files.js';
 import {readSettings} from '../../settings.js';
+import {refusal, startWithEditor} from '../../testing/editor.js';
+import {startExam} from '../../testing/exams.js';
 import {runCommand} from '../../testing/process.js';
-import {caller, startServer} from '../../testing/server.js';
+import {caller} from '../../testing/server.js';
 import {storyKind} from '../stories/kinds.js';
 import {SHELVES} from './shelves.js';
 
-const {env, guest, signUp} = await startServer();
-const learner = await signUp();
-const editor = await signUp({email: 'ed@example.com', password: 'long enough'});
-await runCommand(['staff', 'Ed@example.com'], env);
+const {app, env, guest, signUp, editor, learner} = await startWithEditor();
 
 const list = async (path, query = '') =>
   (await editor.get(`/editor/${path}?${query}`)).body;
@@ -31,7 +28,6 @@ const faultyFields = async (path, record) => {
   const {body} = await editor.post(`/editor/${path}/check`, {record});
   return body.problems.map(problem => problem.field);
 };
-const refusal = ({status, body}) => [status, body.code];
 
 const story = (id, fields) => ({
   id,
@@ -63,7 +59,7 @@ test('every editor call refuses a learner and a guest', async () => {
 
 test('the staff command grants and revokes at once', async () => {
   const other = await signUp({email: 'o@example.com', password: 'long enough'});
-  await runCommand(['staff', 'o@example.com'], env);
+  await runCommand(['staff', 'O@example.com'], env);
   assert.equal((await other.get('/editor/items')).status, 200);
   await runCommand(['staff', 'o@example.com', '--revoke'], env);
   assert.equal((await other.get('/editor/items')).status, 403);
@@ -146,6 +142,121 @@ test('problems name their field', async () => {
   ]);
 });
 
+test('every fault of a record is reported at once, and once', async () => {
+  const sentence = {
+    id: 'a',
+    setId: null,
+    fr: '',
+    en: 'a'.repeat(201),
+    audioUrl: 'https://example.com/a.mp3',
+    tokens: [],
+    rules: [],
+  };
+  assert.deepEqual(await faultyFields('sentences', sentence), [
+    'setId',
+    'en',
+    'audioUrl',
+    'fr',
+  ]);
+  const episode = {seriesId: 'none', season: 'one', episode: 0, title: ''};
+  assert.deepEqual(await faultyFields('stories', story('a', episode)), [
+    'season',
+    'episode',
+    'title',
+    'seriesId',
+  ]);
+});
+
+test('an exam part keeps enough sets to be sat, also when two are archived at once', async () => {
+  const {records} = await list('items', 'limit=200');
+  const sets = await Promise.all(
+    records
+      .filter(({id}) => id.startsWith('celpip-speaking-1-'))
+      .map(({id}) => read('items', id)),
+  );
+  const replies = await Promise.all(
+    sets.map(set => setStatus('items', set, 'archived')),
+  );
+  const kept = sets.filter((_, index) => replies[index].status !== 200);
+  assert.ok(sets.length > 1);
+  assert.equal(kept.length, 1);
+  const [last] = kept;
+  for (const reply of [
+    await setStatus('items', last, 'archived'),
+    await edit('items', {...last, status: 'draft'}),
+    await edit('items', last, {part: 2}),
+  ]) {
+    assert.deepEqual(refusal(reply), [409, 'set_in_use']);
+  }
+  assert.equal((await edit('items', last, {topic: 'Advice'})).status, 200);
+  const {items} = await startExam(learner, {exam: 'celpip', skill: 'speaking'});
+  assert.equal(items[0].topic, 'Advice');
+});
+
+test('a part that takes several sets keeps that many', async () => {
+  const place = {exam: 'tcf', skill: 'reading', part: 1};
+  const [{questions, setSize}] = partsOf(place);
+  const query = 'limit=200&q=tcf-reading-1-';
+  for (const {id} of (await list('items', query)).records) {
+    await setStatus('items', await read('items', id), 'archived');
+  }
+  assert.equal((await list('items', query)).total, questions / setSize);
+  assert.equal((await startExam(learner, place)).items.length, questions);
+});
+
+const ODD_VALUES = fc.oneof(
+  fc.jsonValue({maxDepth: 2}),
+  fc.constantFrom(undefined, -1, 0.5, 2 ** 53, '\0', '\ud800', ' '),
+  fc.constant('é'.repeat(40_000)),
+  fc.constant(Array(3000).fill({})),
+  fc.constant(Array(30_000).fill(0)),
+);
+
+/** Sets the value that `steps` lead to, each choosing one key of a level. */
+const spoil = (holder, [step, ...steps], value) => {
+  const keys = Object.keys(holder);
+  const key = keys[step % keys.length];
+  const inner = holder[key];
+  if (steps.length > 0 && typeof inner === 'object' && inner) {
+    spoil(inner, steps, value);
+  } else {
+    holder[key] = value;
+  }
+};
+
+for (const {path, kind} of SHELVES) {
+  test(`${path}: a spoilt record is stored whole, or refused with nothing stored`, async () => {
+    const [{id}] = (await list(path)).records;
+    const sound = (await read(path, id)).record;
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.nat(), {minLength: 1, maxLength: 5}),
+        ODD_VALUES,
+        async (steps, value) => {
+          const before = await read(path, id);
+          const record = structuredClone(sound);
+          spoil(record, steps, value);
+          const {status, body} = await editor.put(`/editor/${path}/${id}`, {
+            ...before,
+            record,
+          });
+          assert.ok([200, 400, 409, 413].includes(status), `${status}`);
+          assert.deepEqual(
+            await read(path, id),
+            status === 200 ? body : before,
+          );
+          const published = await app.content.published(kind.name);
+          assert.deepEqual(
+            kind.problems(published.find(one => one.id === id)),
+            [],
+          );
+        },
+      ),
+      {seed: 8, numRuns: 60},
+    );
+  });
+}
+
 test('a series stays while it has episodes', async () => {
   const record = {id: 'saga', lang: 'fr', level: 'A1', title: 'Saga'};
   const {body: series} = await editor.post('/editor/series', {record});
@@ -179,99 +290,4 @@ test('edits survive a restart and new starter content', async () => {
     ),
     ['Mine', undefined, 'Upgraded', 'Le traversier'],
   );
-});
-
-test('Tatoeba pairs come in once as drafts, and reach learners with their credit', async () => {
-  const credit = 'CC-BY 2.0 (France) Attribution: tatoeba.org #1 (a) & #2 (b)';
-  const text = [
-    `\ufeffThe cat sleeps.\tLe chat dort.\t${credit}`,
-    `The cat sleeps.\tLe chat dort.\t${credit}`,
-    '3\tI sing.\t4\tJe chante.',
-    'No credit.\tSans source.',
-    `${'a'.repeat(201)}\tLong.\t${credit}`,
-    '',
-  ].join('\r\n');
-  const send = body => editor.post('/editor/sentences/tatoeba', body);
-  assert.deepEqual((await send({text})).body, {added: 2, known: 1, skipped: 2});
-
-  const [{id}] = (await list('sentences', 'status=draft&q=dort')).records;
-  const draft = {...(await read('sentences', id)), status: 'published'};
-  const {body: analysis} = await editor.post('/editor/sentences/analysis', {
-    fr: draft.record.fr,
-  });
-  const fields = {...analysis, setId: 'home'};
-  const bare = await edit('sentences', draft, {...fields, credit: ''});
-  assert.match(bare.body.message, /^credit/);
-  assert.equal((await edit('sentences', draft, fields)).status, 200);
-
-  assert.deepEqual((await send({text})).body, {added: 0, known: 3, skipped: 2});
-  const flipped = {text: '4\tJe chante.\t3\tI sing.', frenchFirst: true};
-  assert.equal((await send(flipped)).body.known, 1);
-  const {sentences} = (await learner.get('/sentences')).body;
-  assert.deepEqual(
-    sentences
-      .filter(one => one.credit)
-      .map(one => [one.en, one.credit, one.tokens[2].lemma]),
-    [['The cat sleeps.', credit, 'dormir']],
-  );
-  assert.deepEqual(refusal(await send({text: 'a,b'})), [400, 'pairs_none']);
-  const many = {text: 'a\n'.repeat(EDITOR_LIMITS.pairs + 1)};
-  assert.deepEqual(refusal(await send(many)), [413, 'pairs_limit']);
-});
-
-const upload = (type, bytes) => {
-  const form = new FormData();
-  form.append('file', new Blob([bytes], {type: 'image/png'}), 'file.png');
-  return editor.post(`/editor/media?type=${type}`, form);
-};
-const starterMedia = async extension => {
-  const folder = join(CONTENT_DIR, 'media');
-  const name = (await readdir(folder)).find(one => one.endsWith(extension));
-  return readFile(join(folder, name));
-};
-
-test('uploads are served to anyone, whole or in ranges', async () => {
-  const audio = await starterMedia('.m4a');
-  const {url} = (await upload('audio', audio)).body;
-  assert.equal((await upload('audio', audio)).body.url, url);
-  const whole = await guest.get(url);
-  assert.equal(whole.headers['content-type'], 'audio/mp4');
-  assert.deepEqual(whole.body, audio);
-
-  const size = audio.length;
-  for (const [range, first, last] of [
-    ['0-1', 0, 1],
-    ['10-', 10, size - 1],
-    ['-5', size - 5, size - 1],
-    ['3-99999999', 3, size - 1],
-  ]) {
-    const part = await guest.get(url, undefined, {range: `bytes=${range}`});
-    assert.equal(part.status, 206);
-    assert.equal(
-      part.headers['content-range'],
-      `bytes ${first}-${last}/${size}`,
-    );
-    assert.deepEqual(part.body, audio.subarray(first, last + 1));
-  }
-  const past = await guest.get(url, undefined, {range: `bytes=${size}-`});
-  assert.equal(past.status, 416);
-  assert.equal((await guest.get('/media/upload-none.png')).status, 404);
-});
-
-test('an upload is judged by its bytes and its size', async () => {
-  const picture = await starterMedia('.png');
-  assert.match((await upload('image', picture)).body.url, /\.png$/);
-  for (const [type, bytes] of [
-    ['audio', picture],
-    ['image', '<svg xmlns="http://www.w3.org/2000/svg"/>'],
-    ['image', ''],
-  ]) {
-    assert.deepEqual(refusal(await upload(type, bytes)), [415, 'upload_type']);
-  }
-  const large = Buffer.alloc(EDITOR_LIMITS.mediaBytes + 1, picture);
-  assert.deepEqual(refusal(await upload('image', large)), [
-    413,
-    'upload_large',
-  ]);
-  assert.equal((await editor.post('/editor/media?type=image', {})).status, 400);
 });

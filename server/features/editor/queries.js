@@ -1,4 +1,7 @@
+import {runsOf} from '../../db/compiled.js';
 import {upsertRows} from '../../db/upsert.js';
+
+const IDS_PER_QUERY = 1024;
 
 const ofKind = (db, kind) => db.selectFrom('content').where('kind', '=', kind);
 
@@ -14,18 +17,33 @@ export const findRow = async (db, kind, id) => {
   return row && withRecord(row);
 };
 
-export const allRows = async (db, kind) =>
-  (await ofKind(db, kind).select(COLUMNS).execute()).map(withRecord);
+export const readRows = async (db, kind, ids) => {
+  const rows = [];
+  for (const run of runsOf(ids, IDS_PER_QUERY)) {
+    const query = ofKind(db, kind).select(COLUMNS).where('id', 'in', run);
+    rows.push(...(await query.execute()).map(withRecord));
+  }
+  return rows;
+};
 
-export const idsOf = async (db, kind) =>
-  (await ofKind(db, kind).select('id').execute()).map(row => row.id);
+/** → Map of id → version, for every record of the kind. */
+export const readVersions = async (db, kind) => {
+  const rows = await ofKind(db, kind).select(['id', 'version']).execute();
+  return new Map(rows.map(({id, version}) => [id, version]));
+};
 
-export const recordsOf = async (db, kind, status) => {
+/** The published records that have those values. LIKE only spares parsing the rest. */
+export const publishedWith = async (db, kind, values) => {
+  const pairs = Object.entries(values);
+  const mentions = ([name, value]) => `%"${name}":${JSON.stringify(value)}%`;
   const rows = await ofKind(db, kind)
     .select('data')
-    .where('status', '=', status)
+    .where('status', '=', 'published')
+    .where(eb => eb.and(pairs.map(pair => eb('data', 'like', mentions(pair)))))
     .execute();
-  return rows.map(row => JSON.parse(row.data));
+  return rows
+    .map(row => JSON.parse(row.data))
+    .filter(record => pairs.every(([name, value]) => record[name] === value));
 };
 
 export const revisionOf = async (db, kind) => {
@@ -55,17 +73,3 @@ export const storeRows = (db, kind, rows) => {
     })),
   );
 };
-
-export const storeUpload = (db, upload) =>
-  db
-    .insertInto('uploads')
-    .values(upload)
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-
-export const findUpload = (db, name) =>
-  db
-    .selectFrom('uploads')
-    .selectAll()
-    .where('name', '=', name)
-    .executeTakeFirst();

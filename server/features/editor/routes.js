@@ -1,36 +1,29 @@
-import multipart from '@fastify/multipart';
 import {EDITOR_LIMITS} from '#core/editor';
 import {PARTS_OF_SPEECH} from '../../lexicon/index.js';
+import {communityDeckKind} from '../community/kind.js';
 import {GRAMMAR_RULES, SENTENCE_SETS} from '../sentences/guide.js';
 import {proposeAnalysis} from '../sentences/propose.js';
 import {seriesKind} from '../stories/kinds.js';
+import {Listing} from './Listing.js';
 import * as schemas from './schemas.js';
 import {Shelf} from './Shelf.js';
 import {SHELVES} from './shelves.js';
 import {importPairs} from './tatoeba.js';
-import {
-  UPLOAD_OPTIONS,
-  UPLOAD_PATH,
-  saveUpload,
-  sendUpload,
-} from './uploads.js';
 
-// Room for the largest pair file once it is escaped as JSON.
-const BODY_LIMIT = 2 * EDITOR_LIMITS.pairFileBytes;
-
-const forStaff = schema => ({
+const forStaff = (schema, bodyLimit = EDITOR_LIMITS.recordBytes) => ({
   config: {staff: true},
-  bodyLimit: BODY_LIMIT,
+  bodyLimit,
   schema,
 });
 
 const addShelf = (app, description) => {
   const shelf = new Shelf(app.content, description);
+  const listing = new Listing(app.db, description.kind.name, description.brief);
   const schema = schemas.shelfSchemas(description.noun);
   const all = `/editor/${description.path}`;
   const one = `${all}/:id`;
 
-  app.get(all, forStaff(schema.list), ({query}) => shelf.list(query));
+  app.get(all, forStaff(schema.list), ({query}) => listing.search(query));
   app.get(one, forStaff(schema.read), ({params}) => shelf.read(params.id));
   app.post(all, forStaff(schema.create), async ({body}, reply) =>
     reply.code(201).send(await shelf.save({...body, version: 0})),
@@ -47,7 +40,6 @@ const addShelf = (app, description) => {
 };
 
 export default async app => {
-  await app.register(multipart, UPLOAD_OPTIONS);
   SHELVES.forEach(description => addShelf(app, description));
 
   app.get('/editor/choices', forStaff(schemas.choices), async () => ({
@@ -55,6 +47,7 @@ export default async app => {
     rules: GRAMMAR_RULES.map(({id, titles}) => ({id, titles})),
     partsOfSpeech: PARTS_OF_SPEECH,
     series: await app.content.published(seriesKind.name),
+    mostCards: communityDeckKind.schema.properties.cards.maxItems,
   }));
 
   app.post(
@@ -63,22 +56,10 @@ export default async app => {
     async ({body}) => proposeAnalysis(app.lexicon, body.fr),
   );
 
-  app.post('/editor/sentences/tatoeba', forStaff(schemas.pairs), ({body}) =>
-    importPairs(app.content, body),
-  );
-
-  app.post('/editor/media', forStaff(schemas.upload), async (request, reply) =>
-    reply.code(201).send(await saveUpload(app.db, request)),
-  );
-
-  app.get(
-    `${UPLOAD_PATH}:name`,
-    {
-      config: {public: true},
-      compress: false,
-      helmet: {crossOriginResourcePolicy: {policy: 'cross-origin'}},
-      schema: schemas.download,
-    },
-    (request, reply) => sendUpload(app.db, request, reply),
+  app.post(
+    '/editor/sentences/tatoeba',
+    // Room for the largest file once it is escaped as JSON.
+    forStaff(schemas.pairs, 2 * EDITOR_LIMITS.pairFileBytes),
+    ({body}) => importPairs(app.content, body),
   );
 };

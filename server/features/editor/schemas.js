@@ -79,18 +79,6 @@ export const analysis = {
 
 export const pairs = {
   summary: 'Add the sentences of a Tatoeba pair file as drafts',
-  body: object({text: {...string, format: 'text'}}, {frenchFirst: boolean}),
+  body: object({text: string}, {frenchFirst: boolean}),
   response: {200: object({added: count, known: count, skipped: count})},
-};
-
-export const upload = {
-  summary: 'Upload a recording or picture',
-  consumes: ['multipart/form-data'],
-  querystring: object({type: oneOf(['audio', 'image'])}),
-  response: {201: object({url: string})},
-};
-
-export const download = {
-  summary: 'A recording or picture that an editor uploaded',
-  params: object({name: text(100)}),
 };

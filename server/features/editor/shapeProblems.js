@@ -1,4 +1,18 @@
-import {compileRouteSchema} from '../../validation.js';
+import Ajv from 'ajv';
+import {ApiError} from '../../errors.js';
+import {checker} from '../../validation.js';
+
+// Every fault is collected, so a record far larger than any kind allows is turned away first.
+const MOST_VALUES = 20_000;
+
+const textFault = checker({type: 'string', format: 'text'});
+
+const ajv = new Ajv({
+  allErrors: true,
+  useDefaults: true,
+  removeAdditional: true,
+  formats: {text: value => !textFault(value)},
+});
 
 const MESSAGES = {
   required: () => 'Fill this in.',
@@ -19,8 +33,27 @@ const problemOf = ({instancePath, keyword, params, message}) => ({
   message: MESSAGES[keyword]?.(params) ?? `This ${message}.`,
 });
 
-/** (schema) → (record) → [{field, message}]. It also fills in defaults and drops unknown fields. */
+const refuseHuge = record => {
+  const values = [record];
+  for (const value of values) {
+    const inner = typeof value === 'object' ? Object.values(value ?? {}) : [];
+    if (values.length + inner.length > MOST_VALUES) {
+      const message = `A record holds at most ${MOST_VALUES} values.`;
+      throw new ApiError(413, 'too_large', message);
+    }
+    values.push(...inner);
+  }
+};
+
+/**
+ * (schema) → (record) → [{field, message}], one for each field that breaks the schema.
+ * It also fills in defaults and drops unknown fields.
+ */
 export const shapeProblems = schema => {
-  const validate = compileRouteSchema({schema, httpPart: 'body'});
-  return record => (validate(record) ? [] : validate.errors.map(problemOf));
+  const validate = ajv.compile(schema);
+  return record => {
+    refuseHuge(record);
+    const problems = validate(record) ? [] : validate.errors.map(problemOf);
+    return [...new Map(problems.map(one => [one.field, one])).values()];
+  };
 };

@@ -1,8 +1,11 @@
+import {isDeepStrictEqual} from 'node:util';
+import {assemble, indexBank} from '#core/exams';
+import {ApiError} from '../../errors.js';
 import {communityDeckKind} from '../community/kind.js';
 import {examSet} from '../exams/kind.js';
 import {sentenceKind} from '../sentences/kind.js';
 import {seriesKind, storyKind} from '../stories/kinds.js';
-import {findRow, recordsOf} from './queries.js';
+import {findRow, publishedWith} from './queries.js';
 import {TATOEBA_PREFIX} from './tatoeba.js';
 
 const pick =
@@ -38,10 +41,8 @@ const storyChecks = async (db, {seriesId, lang}) => {
   ];
 };
 
-const episodesOf = async (db, {id}) =>
-  (await recordsOf(db, storyKind.name, 'published')).filter(
-    story => story.seriesId === id,
-  );
+const episodesOf = (db, {id}) =>
+  publishedWith(db, storyKind.name, {seriesId: id});
 
 const seriesChecks = async (db, series) => [
   (await episodesOf(db, series)).some(({lang}) => lang !== series.lang) && {
@@ -50,9 +51,33 @@ const seriesChecks = async (db, series) => [
   },
 ];
 
+const keepSeriesOfEpisodes = async (db, series, successor) => {
+  if (!successor && (await episodesOf(db, series)).length > 0) {
+    const message = 'Archive its episodes, or move them out of it, first.';
+    throw new ApiError(409, 'series_in_use', message);
+  }
+};
+
+const placeOf = pick('exam', 'skill', 'part');
+
+const keepPartFilled = async (db, set, successor) => {
+  const place = placeOf(set);
+  if (successor && isDeepStrictEqual(placeOf(successor), place)) {
+    return;
+  }
+  const sets = await publishedWith(db, examSet.name, place);
+  const others = indexBank(sets.filter(({id}) => id !== set.id));
+  if (!assemble(others, place, new Map(), Math.random)) {
+    const message =
+      'Learners could not sit this part without it. Publish another set for the part first.';
+    throw new ApiError(409, 'set_in_use', message);
+  }
+};
+
 /**
- * What is edited under /editor/<path>. `brief` is a record's line in the list, `checks` gives the
- * problems that need other records, and one that `isNeeded` by others must stay published.
+ * What is edited under /editor/<path>. `brief` is a record's line in the list, and `checks` gives
+ * the problems that need other records. `keepNeeded(db, published record, what learners would get
+ * in its place or null)` refuses a change that would break other content.
  */
 export const SHELVES = [
   {
@@ -60,6 +85,7 @@ export const SHELVES = [
     noun: 'exam set',
     kind: examSet,
     brief: pick('topic', 'exam', 'skill', 'part'),
+    keepNeeded: keepPartFilled,
   },
   {
     path: 'sentences',
@@ -81,7 +107,7 @@ export const SHELVES = [
     kind: seriesKind,
     brief: pick('title', 'lang', 'level'),
     checks: seriesChecks,
-    isNeeded: async (db, series) => (await episodesOf(db, series)).length > 0,
+    keepNeeded: keepSeriesOfEpisodes,
   },
   {
     path: 'community-decks',

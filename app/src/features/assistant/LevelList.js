@@ -1,5 +1,6 @@
 import {LEVELS} from '@exam-prep/core/words';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button, Row, Text} from '../../components';
 
 const LevelList = ({onPick}) => {
@@ -16,6 +17,7 @@ const LevelList = ({onPick}) => {
             grow
             kind="plain"
             label={level}
+            style={styles.level}
             onPress={() => onPick({text: level, level})}
           />
         ))}
@@ -23,5 +25,9 @@ const LevelList = ({onPick}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  level: {flexBasis: '30%'},
+});
 
 export default LevelList;

@@ -12,13 +12,10 @@ const TaskReply = ({level, basis, actions: [{payload}]}) => {
       <Text>{t(`assistant.basis.${basis}`, {level})}</Text>
       <Panel inset>
         <Text variant="label">
-          {t('assistant.task', {exam: exam.toUpperCase(), part})}
+          {t('assistant.task', {exam: t(`examName.${exam}`), part})}
         </Text>
         <Row>
-          <Tag
-            label={t(`assistant.examSkills.${skill}`)}
-            color={skillColors[skill]}
-          />
+          <Tag label={t(`exams.skills.${skill}`)} color={skillColors[skill]} />
           <Text variant="small" tone="muted">
             {t('assistant.about', {level: payload.level})}
           </Text>

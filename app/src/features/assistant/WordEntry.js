@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Row, SpeakButton, Tag, Text} from '../../components';
-import {colors, space} from '../../config/theme';
+import {Panel, Row, SpeakButton, Tag, Text} from '../../components';
+import {colors} from '../../config/theme';
 
 const WordEntry = ({entry, lang}) => {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ const WordEntry = ({entry, lang}) => {
         </Text>
       )}
       {entry.examples.map(({text, translation}, index) => (
-        <View key={index} style={styles.example}>
+        <Panel inset key={index}>
           <Text paragraph selectable lang={lang}>
             {text}
           </Text>
@@ -48,7 +48,7 @@ const WordEntry = ({entry, lang}) => {
               {translation}
             </Text>
           )}
-        </View>
+        </Panel>
       ))}
     </>
   );
@@ -56,11 +56,6 @@ const WordEntry = ({entry, lang}) => {
 
 const styles = StyleSheet.create({
   head: {flex: 1},
-  example: {
-    paddingStart: space.md,
-    borderStartWidth: 3,
-    borderColor: colors.line,
-  },
 });
 
 export default WordEntry;

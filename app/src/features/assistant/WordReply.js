@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Choice, Panel, Text} from '../../components';
+import {Choice, Text} from '../../components';
 import {SaveToDeck} from '../word-popup';
 import WordEntry from './WordEntry';
 
@@ -26,15 +26,13 @@ const WordReply = ({lang, entries, note, isWordByWord, actions}) => {
       )}
       <WordEntry entry={entries[index]} lang={lang} />
       {Boolean(note) && <Text paragraph>{note}</Text>}
-      <Panel inset>
-        <Text variant="label">{t('assistant.saveWord')}</Text>
-        <SaveToDeck
-          key={index}
-          card={card}
-          frontLang={frontLang}
-          backLang={backLang}
-        />
-      </Panel>
+      <SaveToDeck
+        key={index}
+        label={t('assistant.saveWord')}
+        card={card}
+        frontLang={frontLang}
+        backLang={backLang}
+      />
     </>
   );
 };

@@ -3,8 +3,9 @@ import {useForm} from './FormContext';
 import {isShown, isWithin} from './paths';
 
 /**
- * Draws one object of the record. A field is {name, Input, label?, hint?, when?(parent, record)},
- * with whatever else its Input reads. `label` and `hint` are string keys.
+ * Draws one object of the record. A field is {name, Input, label?, hint?, when?(parent, record),
+ * empty?}, with whatever else its Input reads. `label` and `hint` are string keys, and `empty` is
+ * saved in place of null while the field is not shown.
  */
 const Fields = ({fields, value: parent, path: prefix}) => {
   const {t} = useTranslation();

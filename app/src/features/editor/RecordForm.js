@@ -75,7 +75,14 @@ const RecordForm = ({kind, stored, choices}) => {
         <Row>
           <Tag label={t(isNew ? 'editor.new' : `editor.${stored.status}`)} />
         </Row>
-        <FormContext value={{record, problems, choices, set: form.set}}>
+        <FormContext
+          value={{
+            record,
+            problems,
+            refusal: save.error,
+            choices,
+            set: form.set,
+          }}>
           <Fields fields={KINDS.get(kind).fields} value={record} />
         </FormContext>
         {!isLive && saveAs('draft', t('editor.saveDraft'), 'plain')}

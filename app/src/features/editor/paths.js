@@ -19,7 +19,7 @@ export const withoutHidden = (fields, value, record = value) => {
   const tidied = fields.flatMap(field => {
     const own = value[field.name];
     if (!isShown(field, value, record)) {
-      return [[field.name, field.hidden ?? null]];
+      return [[field.name, field.empty ?? null]];
     }
     return field.fields && own
       ? [[field.name, withoutHidden(field.fields, own, record)]]

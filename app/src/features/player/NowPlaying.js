@@ -50,7 +50,7 @@ const NowPlaying = ({playback}) => {
 const styles = StyleSheet.create({
   // Tall enough for most cards, so that the settings below stay under the finger.
   sides: {minHeight: 132, justifyContent: 'center'},
-  side: {padding: space.xs, borderRadius: radius.button},
+  side: {paddingVertical: space.xs, borderRadius: radius.button},
   spoken: {backgroundColor: colors.page},
 });
 

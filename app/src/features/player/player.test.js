@@ -2,6 +2,7 @@ import {actions} from '@exam-prep/core/sync';
 import {act, waitFor} from '@testing-library/react-native';
 import * as KeepAwake from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
+import {readFileSync} from 'node:fs';
 import {addDeck, openApp, openTab, press, screen} from '../../../testing';
 import {setAppState} from '../../../testing/appState';
 import {request} from '../../services/api/request';
@@ -147,7 +148,7 @@ test('the Kotlin record names every field of the face', async () => {
   installOverlay(true);
   await openPlayer();
   await press('Floating card');
-  const kotlin = require('node:fs').readFileSync(
+  const kotlin = readFileSync(
     require.resolve('../../../modules/floating-card/android/src/main/java/app/languageexamprep/floatingcard/CardFace.kt'),
     'utf8',
   );

@@ -24,7 +24,7 @@ export const setRecordStatus = (kind, id, body) =>
 export const checkRecord = (kind, body) =>
   request('POST', `/editor/${kind}/check`, {body});
 
-/** () → {sets, rules, partsOfSpeech, series} */
+/** () → {sets, rules, partsOfSpeech, series, mostCards} */
 export const getChoices = () => request('GET', '/editor/choices');
 
 /** (French sentence) → {tokens, rules} */

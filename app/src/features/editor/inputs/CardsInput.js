@@ -1,32 +1,35 @@
-import {frontKey} from '@exam-prep/core';
-import {useCallback, useMemo} from 'react';
-import {CardImporter} from '../../import';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../../components';
+import CardImportSheet from './CardImportSheet';
 import ListInput from './ListInput';
 
 const CardsInput = props => {
+  const {t} = useTranslation();
   const {parent: deck, value: cards, onChange} = props;
-  const fronts = useMemo(
-    () => new Set(cards.map(card => frontKey(card.front))),
-    [cards],
-  );
-  const isKnown = useCallback(
-    card => fronts.has(frontKey(card.front)),
-    [fronts],
-  );
-  const add = more =>
-    onChange([
-      ...cards,
-      ...more.map(({front, back, example}) => ({front, back, example})),
-    ]);
+  const [isImporting, setImporting] = useState(false);
+  const add = more => {
+    onChange([...cards, ...more]);
+    setImporting(false);
+  };
   return (
     <>
       <ListInput {...props} />
-      <CardImporter
-        frontLang={deck.targetLang}
-        backLang={deck.lang}
-        isKnown={isKnown}
-        onCards={add}
+      <Button
+        kind="plain"
+        icon="upload"
+        label={t('editor.importCards')}
+        onPress={() => setImporting(true)}
       />
+      {isImporting && (
+        <CardImportSheet
+          deck={deck}
+          onAdd={add}
+          // Text that waits in the importer is unsaved work too, so leaving the form must ask.
+          onTyped={() => onChange(cards)}
+          onClose={() => setImporting(false)}
+        />
+      )}
     </>
   );
 };

@@ -6,7 +6,15 @@ import Fields from '../Fields';
 import {useForm} from '../FormContext';
 
 /** One object of a list: a row that unfolds into its fields. */
-const Entry = ({title, isOpen, isFaulty, onToggle, onDelete, ...object}) => {
+const Entry = ({
+  title,
+  detail,
+  isOpen,
+  isFaulty,
+  onToggle,
+  onDelete,
+  ...object
+}) => {
   const {t} = useTranslation();
   const own = useForm().problems.find(one => one.field === object.path);
   const arrow = isOpen ? 'chevron-up' : 'chevron-down';
@@ -14,6 +22,7 @@ const Entry = ({title, isOpen, isFaulty, onToggle, onDelete, ...object}) => {
     <>
       <ListRow
         title={title}
+        detail={detail}
         lang="fr"
         aria-expanded={isOpen}
         end={

@@ -10,8 +10,8 @@ import Entry from './Entry';
 const pageOf = index => Math.max(0, index - (index % PAGE_SIZE));
 
 /**
- * Objects with the same `fields`, each folded to its `title(entry)`. With a `blank(record)` they can
- * be added and deleted; `onDelete(index, form)` then mends what pointed at one.
+ * Objects with the same `fields`, each folded to its `title(entry)` and `detail?(entry)`. With a
+ * `blank(record)` they can be added and deleted; `onDelete(index, form)` then mends what pointed at one.
  */
 const ListInput = ({field, path, labels, value: entries, onChange}) => {
   const {t} = useTranslation();
@@ -26,13 +26,12 @@ const ListInput = ({field, path, labels, value: entries, onChange}) => {
     setOpened(index);
     setOffset(pageOf(index));
   };
-  // A refused save opens the first entry that has a problem.
-  const firstFaulty = entries.findIndex((_, index) => isFaulty(index));
-  const hasFault = firstFaulty >= 0;
-  const [hadFault, setHadFault] = useState(false);
-  if (hasFault !== hadFault) {
-    setHadFault(hasFault);
-    if (hasFault) {
+  // Each refused save opens the first entry that has a problem.
+  const [refusalSeen, setRefusalSeen] = useState(null);
+  if (form.refusal !== refusalSeen) {
+    setRefusalSeen(form.refusal);
+    const firstFaulty = entries.findIndex((_, index) => isFaulty(index));
+    if (firstFaulty >= 0) {
       open(firstFaulty);
     }
   }
@@ -58,6 +57,7 @@ const ListInput = ({field, path, labels, value: entries, onChange}) => {
         <Entry
           key={index}
           title={titleOf(index)}
+          detail={field.detail?.(entries[index])}
           fields={field.fields}
           path={`${path}.${index}`}
           value={entries[index]}

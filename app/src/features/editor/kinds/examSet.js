@@ -100,7 +100,7 @@ const item = [
     when: (_, set) => set.skill === 'listening' || set.recordings.length > 0,
   }),
   field(GroupInput, 'spokenPrompt', recording),
-  field(ToggleInput, 'optionsAreSpoken', {...only('listening'), hidden: false}),
+  field(ToggleInput, 'optionsAreSpoken', {...only('listening'), empty: false}),
   number('timeLimitSec'),
   number('prepSec', only('speaking')),
   field(RangeInput, 'wordRange', only('writing')),

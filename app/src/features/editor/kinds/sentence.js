@@ -23,7 +23,7 @@ const word = [
     () => SUBJECTS.map((label, value) => ({value, label})),
     ofVerb,
   ),
-  field(ToggleInput, 'pronominal', {...ofVerb, hidden: false}),
+  field(ToggleInput, 'pronominal', {...ofVerb, empty: false}),
 ];
 
 const setOptions = ({choices}) =>
@@ -51,12 +51,9 @@ export const sentence = {
     choice('setId', setOptions),
     field(AnalysisInput, 'tokens', {
       label: 'sentences.words',
-      title: token =>
-        listText([
-          token.surface,
-          i18n.t(`lookup.pos.${token.pos}`),
-          token.meaning,
-        ]),
+      title: token => token.surface,
+      detail: ({pos, meaning}) =>
+        listText([i18n.t(`lookup.pos.${pos}`), meaning]),
       fields: word,
     }),
     field(RulesInput, 'rules', {label: 'sentences.grammar'}),

@@ -5,18 +5,14 @@ import {findUpload, storeUpload} from './queries.js';
 
 export const UPLOAD_PATH = '/media/upload-';
 
-export const UPLOAD_OPTIONS = {
-  limits: {files: 1, fields: 0, fileSize: EDITOR_LIMITS.mediaBytes},
-};
-
-// What Android, iOS and browsers all play or show, known by its first bytes in hex.
+// What Android, iOS and browsers all play or show, known by its first bytes.
 const FORMATS = [
-  ['png', 'image/png', /^89504e470d0a1a0a/],
-  ['jpg', 'image/jpeg', /^ffd8ff/],
-  ['mp3', 'audio/mpeg', /^(494433|ff[ef][23ab])/],
-  ['wav', 'audio/wav', /^52494646.{8}57415645/],
-  // "ftyp" with the brand M4A, isom, mp41 or mp42, since a HEIC photo starts alike.
-  ['m4a', 'audio/mp4', /^.{8}66747970(4d344120|69736f6d|6d70343[12])/],
+  ['png', 'image/png', /^\x89PNG\r\n/],
+  ['jpg', 'image/jpeg', /^\xff\xd8\xff/],
+  ['mp3', 'audio/mpeg', /^(ID3|\xff[\xe2\xe3\xf2\xf3\xfa\xfb])/],
+  ['wav', 'audio/wav', /^RIFF.{4}WAVE/s],
+  // By brand, since a HEIC photo starts alike.
+  ['m4a', 'audio/mp4', /^.{4}ftyp(M4A |iso[m2-6]|mp4[12]|dash)/s],
 ];
 
 const readFile = async request => {
@@ -34,7 +30,7 @@ const readFile = async request => {
 /** Stores the request's file under a name made from its bytes. → {url} */
 export const saveUpload = async (db, request) => {
   const bytes = await readFile(request);
-  const head = bytes.toString('hex', 0, 12);
+  const head = bytes.toString('latin1', 0, 12);
   const [extension, type] =
     FORMATS.find(([, , start]) => start.test(head)) ?? [];
   if (!type?.startsWith(request.query.type)) {
@@ -57,7 +53,7 @@ const rangeOf = (header, size) => {
 
 /** An iPhone plays audio only from a server that answers Range requests. */
 export const sendUpload = async (db, {params, headers}, reply) => {
-  const upload = await findUpload(db, params.name);
+  const upload = await findUpload(db, params.file);
   if (!upload) {
     throw notFound();
   }
