@@ -1,22 +1,8 @@
-import {
-  LOOKS,
-  button,
-  checkLook,
-  newLearner,
-  press,
-  signIn,
-  stringsFor,
-  test,
-} from './support/index.js';
+import {button, expect, press, signIn, testEveryLook} from './support/index.js';
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`the reading screens are whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    await page.setViewportSize(viewport);
-    const look = screen => checkLook(page, `${screen}-${name}`);
+testEveryLook(
+  'the reading screens are whole and accessible',
+  async ({page, learner, t, look}) => {
     const tap = word =>
       page
         .getByTestId('paragraph')
@@ -24,7 +10,7 @@ for (const {name, settings, viewport} of LOOKS) {
         .first()
         .click();
 
-    await signIn(page, await newLearner(server.url, settings), 'read');
+    await signIn(page, learner, 'read');
     await button(page, /^Le chat/).waitFor();
     await look('read');
     await page.getByRole('radio', {name: 'A2'}).click();
@@ -36,12 +22,17 @@ for (const {name, settings, viewport} of LOOKS) {
     await look('story');
 
     await tap('aiment');
+    await expect(page.getByTestId('entry')).toBeInViewport();
+    await expect(button(page, t('lookup.save'))).toBeInViewport({ratio: 1});
     await look('verb');
     await page.getByTestId('tapped-form').scrollIntoViewIfNeeded();
     await look('conjugation');
     await press(page, t('common.close'));
     await tap('ventre');
-    await page.getByTestId('entry').waitFor();
-    await look('noun');
-  });
-}
+    await press(page, t('lookup.save'));
+    await expect(page.getByRole('dialog').getByRole('status')).toBeInViewport({
+      ratio: 1,
+    });
+    await look('noun-saved');
+  },
+);

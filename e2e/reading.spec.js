@@ -2,7 +2,6 @@ import {
   button,
   expect,
   field,
-  newLearner,
   openTab,
   press,
   readyForOffline,
@@ -175,13 +174,10 @@ test('a story once opened reads, taps and saves offline', async ({
 
 test('filters narrow the shelf, and a series goes on to its next episode', async ({
   page,
-  server,
+  learner,
 }) => {
-  await signIn(
-    page,
-    await newLearner(server.url, {examTarget: 'celpip'}),
-    'read',
-  );
+  await learner.patch('/me', {examTarget: 'celpip'});
+  await signIn(page, learner, 'read');
   await expect(button(page, /^The Red Hat/)).toBeVisible();
   await choose(page, 'French');
   await choose(page, 'A2');
@@ -197,7 +193,7 @@ test('filters narrow the shelf, and a series goes on to its next episode', async
   await press(page, 'Back');
   await expect(button(page, /^La porte numéro 14/)).toContainText('Finished');
 
-  await page.goto(`${server.url}/app/story/missing`);
+  await page.goto(`${learner.url}/app/story/missing`);
   await expect(text(page, 'This no longer exists.')).toBeVisible();
 });
 

@@ -1,17 +1,14 @@
 import {
-  LOOKS,
   button,
-  checkLook,
   expect,
   field,
-  newLearner,
   openTab,
   press,
   readyForOffline,
   recordSpeech,
   signIn,
-  stringsFor,
   test,
+  testEveryLook,
   text,
 } from './support/index.js';
 
@@ -79,7 +76,6 @@ test('the learner judges a free translation, and the place is kept to the end of
     await press(page, 'I got it');
   }
   await expect(text(page, '9 of 10 right')).toBeVisible();
-  await checkLook(page, 'sentences-summary');
   await press(page, 'Retry the ones I missed');
   await answer(page, 'I drink water.');
   await press(page, 'Next');
@@ -140,31 +136,50 @@ test('typed text is not dropped without a question, and an unknown set is calm',
   await expect(page.getByRole('textbox')).toHaveValue('Hello');
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`sentence practice is whole and accessible: ${name}`, async ({
+test.describe('for a Persian speaker', () => {
+  test.use({settings: {nativeLang: 'fa'}});
+
+  test('the breakdown gives meanings in Persian beside the English', async ({
     page,
-    server,
+    learner,
   }) => {
-    const t = stringsFor(settings.uiLang);
-    const look = screen => checkLook(page, `sentences-${screen}-${name}`);
-    await page.setViewportSize(viewport);
-    const learner = await newLearner(server.url, settings);
+    await signIn(page, learner, 'sentences/family/meaning');
+    await press(page, 'Show answer');
+    await expect(page.getByTestId('sentence-word')).toHaveText([
+      /من.*I/,
+      /داشتن.*have/,
+      /دو.*two/,
+      /children/,
+    ]);
+  });
+});
+
+testEveryLook(
+  'sentence practice is whole and accessible',
+  async ({page, learner, t, look}) => {
     await signIn(page, learner, 'sentences');
     await page.getByRole('radio').first().waitFor();
-    await look('1-sets');
-    await page.goto(`${server.url}/app/sentences/yesterday/write`);
+    await look('sentences-1-sets');
+    await page.goto(`${learner.url}/app/sentences/yesterday/write`);
     await page.getByRole('textbox').waitFor();
-    await look('2-question');
+    await look('sentences-2-question');
     await answer(page, "J'ai travaille hier soir");
     await expect(button(page, t('sentences.gotIt'))).toBeEnabled();
-    await look('3-verdict');
+    await look('sentences-3-verdict');
     for (const [screen, part] of [
-      ['4-words', page.getByTestId('sentence-word').nth(2)],
+      ['4-words', page.getByTestId('sentence-word').nth(1)],
       ['5-verb', text(page, /→/).last()],
       ['6-rules', text(page, t('sentences.grammar'), {exact: true})],
     ]) {
       await part.evaluate(element => element.scrollIntoView());
-      await look(screen);
+      await look(`sentences-${screen}`);
     }
-  });
-}
+    await press(page, t('sentences.missedIt'));
+    for (let left = 9; left > 0; left--) {
+      await press(page, t('review.showAnswer'));
+      await press(page, t('sentences.gotIt'));
+    }
+    await button(page, t('sentences.retryMissed')).waitFor();
+    await look('sentences-7-summary');
+  },
+);

@@ -1,7 +1,7 @@
 import {TEXT_LANGUAGES, wordKey, wordsOf, headwordOf} from '#core/words';
 import {analyse} from './analyse.js';
 import {definitionsOf} from './english/wordnet.js';
-import {expressionsAt} from './expressions.js';
+import {PRONOMINAL} from './expressions.js';
 import {articlesOf} from './french/nouns.js';
 import {conjugate, isAlwaysPronominal} from './french/verbs.js';
 import {FreeDict} from './meanings/FreeDict.js';
@@ -11,6 +11,7 @@ import {
   listedSpelling,
   vocabularyFacts,
 } from './meanings/wordLists.js';
+import {remembered} from './remembered.js';
 
 const MAX_MEANINGS = 5;
 const MAX_ENTRIES = 4;
@@ -62,15 +63,28 @@ export class Lexicon {
   }
 
   /** (reading, {from, to}) → an entry as `GET /lookup` gives it. */
-  entry(reading, {from, to}) {
-    const {lemma, pos, forms} = reading;
+  entry(reading, pair) {
+    const {forms} = reading;
+    return {...this.dictionaryEntry(reading, pair), ...(forms && {forms})};
+  }
+
+  // A text repeats its words, and only their forms differ.
+  dictionaryEntry = remembered(
+    4000,
+    (reading, pair) => this.describe(reading, pair),
+    ({lemma, pos, gender, pronominal}, {from, to}) =>
+      `${lemma} ${pos} ${gender} ${pronominal} ${from} ${to}`,
+  );
+
+  describe(reading, {from, to}) {
+    const {lemma, pos} = reading;
     const headword =
       from === 'en' ? listedSpelling(from, lemma, pos) : headwordOf(reading);
     const query = {lemma: headword, pos, from, to};
     const meanings = this.meanings(query);
     const fallback = meanings.length === 0 && this.fallback(query);
     if (reading.pronominal && meanings.length === 0 && !fallback) {
-      const plain = this.entry({...reading, pronominal: false}, {from, to});
+      const plain = this.describe({...reading, pronominal: false}, {from, to});
       return isAlwaysPronominal(lemma)
         ? {...plain, headword, ...frenchGrammarOf(reading)}
         : plain;
@@ -85,30 +99,29 @@ export class Lexicon {
       ...(fallback && {fallback}),
       ...(definitions.length > 0 && {definitions}),
       ...(level && {level}),
-      ...(forms && {forms}),
       ...(from === 'fr' && frenchGrammarOf(reading)),
     };
   }
 
-  /** (text, its analysed words, index, {from, to}) → that word's entries, likeliest first. */
-  entriesAt(text, words, index, pair) {
-    const [likeliest, ...others] = words[index].readings;
+  /** (an analysed word, {from, to}) → its entries, likeliest first. */
+  entriesOf(word, pair) {
+    const [likeliest, ...others] = word.readings;
     const isUnknown = likeliest.pos === 'other';
     const parts =
       isUnknown && likeliest.lemma.includes('-')
         ? analyse(likeliest.lemma.replaceAll('-', ' '), pair.from)
         : [];
-    const entriesOf = readings =>
+    const explained = readings =>
       readings.map(reading => this.entry(reading, pair)).filter(isExplained);
     const first = this.entry(likeliest, pair);
-    const expressions = entriesOf(expressionsAt(text, pair.from, words, index));
+    const expressions = explained(word.expressions);
     // "Juste" has no meaning of its own in "au juste".
     const leading = isExplained(first)
       ? [first, ...expressions]
       : [...expressions, ...(isUnknown ? [] : [first])];
     return [
       ...leading,
-      ...entriesOf([...others, ...parts.map(part => part.readings[0])]),
+      ...explained([...others, ...parts.map(part => part.readings[0])]),
     ].slice(0, MAX_ENTRIES);
   }
 
@@ -132,13 +145,13 @@ export class Lexicon {
 
     const phrase = word.trim();
     const whole = (asked.length > 1 ? listedPartsOfSpeech(from, phrase) : [])
-      .filter(pos => pos !== 'verb' || !/^s(e |['’])\S+$/.test(phrase))
+      .filter(pos => pos !== 'verb' || !PRONOMINAL.test(phrase))
       .map(pos => this.entry({lemma: phrase, pos}, {from, to}));
-    const entries = asked
-      .map((_, i) => first + i)
-      .sort((a, b) => isSmallWord(words[a]) - isSmallWord(words[b]))
+    const entries = words
+      .slice(first, first + asked.length)
+      .sort((a, b) => isSmallWord(a) - isSmallWord(b))
       .slice(0, MAX_ENTRIES)
-      .flatMap(index => this.entriesAt(text, words, index, {from, to}));
+      .flatMap(each => this.entriesOf(each, {from, to}));
     return [...whole, ...entries].filter(
       (entry, index, all) =>
         all.findIndex(

@@ -1,5 +1,6 @@
 import {withElision, wordKey, wordsOf} from '#core/words';
 import {englishGrammar} from './english/grammar.js';
+import {withExpressions} from './expressions.js';
 import {frenchGrammar} from './french/grammar.js';
 import {listedPartsOfSpeech} from './meanings/wordLists.js';
 import {rankReadings} from './rank.js';
@@ -27,14 +28,15 @@ const GRAMMARS = {
 };
 
 /**
- * (text, lang) → [{text, start, readings}] for each word, its likeliest reading first. A reading is
+ * (text, lang) → [{text, start, readings, expressions}] for each word, its likeliest reading first. A reading is
  * {lemma, pos, gender?, number?, pronominal?, forms?: [{tense, person}]}; an unknown word's pos is "other".
  */
 export const analyse = (text, lang) =>
   Object.hasOwn(GRAMMARS, lang)
-    ? rankReadings(text, lang, GRAMMARS[lang])
+    ? withExpressions(text, lang, rankReadings(text, lang, GRAMMARS[lang]))
     : wordsOf(text, lang).map(word => ({
         text: word.text,
         start: word.start,
         readings: [{lemma: wordKey(word.text), pos: 'other'}],
+        expressions: [],
       }));

@@ -1,7 +1,6 @@
 import {headwordOf} from '#core/words';
 import {readContentFolder} from '../content/files.js';
 import {analyse} from './analyse.js';
-import {expressionsAt} from './expressions.js';
 import {listedMeanings} from './meanings/wordLists.js';
 
 const EXAM_FOLDERS = {en: 'exams/celpip', fr: 'exams/tcf'};
@@ -40,15 +39,16 @@ export const missingGlosses = (texts, from) => {
       .length > 0;
   const missing = new Map();
   for (const text of texts) {
-    const words = analyse(text, from);
-    for (const [index, {text: word, start, readings}] of words.entries()) {
+    for (const {text: word, start, readings, expressions} of analyse(
+      text,
+      from,
+    )) {
       const {pos} = readings[0];
       const lemma = headwordOf(readings[0]);
       const isExempt = pos === 'name' || pos === 'number' || lemma.length === 1;
       const key = `${lemma}\t${pos}`;
       const isExplained =
-        hasMeaning(readings[0]) ||
-        expressionsAt(text, from, words, index).some(hasMeaning);
+        hasMeaning(readings[0]) || expressions.some(hasMeaning);
       if (!isExempt && !isExplained && !missing.has(key)) {
         const end = start + word.length;
         const before = text.slice(Math.max(0, start - SNIPPET_REACH), start);

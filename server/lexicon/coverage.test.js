@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {TEXT_LANGUAGES} from '#core/words';
 import {missingGlosses, shippedTexts} from './coverage.js';
-import {PARTS_OF_SPEECH, readGlossary} from './meanings/wordLists.js';
+import {
+  GLOSSARIES,
+  PARTS_OF_SPEECH,
+  readGlossary,
+} from './meanings/wordLists.js';
 
 test('a word with no meaning is reported, and a name or a number is not', () => {
   assert.deepEqual(
@@ -22,10 +27,7 @@ test('a meaning under a less likely reading does not count', () => {
   assert.deepEqual(lemmas('Il table sur un livre.'), ['tabler']);
 });
 
-for (const [from, to] of [
-  ['fr', 'en'],
-  ['en', 'fr'],
-]) {
+for (const [from, to] of GLOSSARIES) {
   test(`every row of the ${from}-${to} glossary is well formed`, () => {
     const faulty = readGlossary(from, to).filter(
       ({lemma, pos, meanings}) =>
@@ -35,8 +37,10 @@ for (const [from, to] of [
     );
     assert.deepEqual(faulty, []);
   });
+}
 
-  test(`every shipped ${from} word has a meaning in ${to} under its first reading`, async () => {
+for (const from of TEXT_LANGUAGES) {
+  test(`every shipped ${from} word has a meaning under its first reading`, async () => {
     const texts = await shippedTexts(from);
     assert.ok(texts.length > 100);
     const missing = missingGlosses(texts, from).map(({lemma}) => lemma);

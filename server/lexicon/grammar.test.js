@@ -182,6 +182,11 @@ test('nouns have their gender and articles', () => {
   );
   assert.equal(articles('œuf', 'm'), "l'œuf; un œuf; les œufs");
   assert.equal(articles('travail', 'm'), 'le travail; un travail; les travaux');
+  assert.match(articles('heure', 'f'), /les heures$/);
+  assert.match(articles('kilomètre', 'm'), /les kilomètres$/);
+  assert.match(articles('monsieur', 'm'), /les messieurs$/);
+  assert.match(articles('mort', 'f'), /les morts$/);
+  assert.match(articles('œil', 'm'), /les yeux$/);
   assert.equal(articles('reine', 'f'), 'la reine; une reine; les reines');
   assert.equal(
     articles('enfant', 'mf'),

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {UI_LANGUAGES} from '#core';
-import {SENTENCE_MODES, acceptedAnswers, judgeSentence} from '#core/sentences';
+import {
+  SENTENCE_MODES,
+  acceptedAnswers,
+  judgeSentence,
+  meaningKey,
+} from '#core/sentences';
 import {conjugationRows, wordKey} from '#core/words';
 import {readContentFolder} from '../../content/files.js';
 import {headwordOf} from '../../lexicon/index.js';
@@ -64,6 +69,31 @@ test('every verb stands in its own row of the conjugation that is sent', () => {
     assert.ok(
       row.spellings.some(form => wordKey(verb.surface).startsWith(form)),
       verb.surface,
+    );
+  }
+});
+
+test('words have meanings in the language asked for, or else the learner’s own', async () => {
+  const {meanings} = (await learner.get('/sentences?to=fa')).body;
+  assert.deepEqual([meanings.to, meanings.words['être verb']], ['fa', 'بودن']);
+  const other = await signUp();
+  await other.patch('/me', {nativeLang: 'es'});
+  assert.equal((await other.get('/sentences')).body.meanings.to, 'es');
+  assert.deepEqual(body.meanings, {to: 'en', words: {}});
+  assert.equal((await learner.get('/sentences?to=Persian')).status, 400);
+});
+
+test('every word but a name has a meaning in Arabic and in Persian', async () => {
+  const words = body.sentences
+    .flatMap(({tokens}) => tokens)
+    .filter(({pos}) => pos !== 'name')
+    .map(meaningKey);
+  for (const to of ['ar', 'fa']) {
+    const {meanings} = (await learner.get(`/sentences?to=${to}`)).body;
+    assert.deepEqual(
+      words.filter(key => !meanings.words[key]),
+      [],
+      to,
     );
   }
 });

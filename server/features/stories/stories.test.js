@@ -92,7 +92,11 @@ test('an edited story gets new lookups', async () => {
   const {story} = await get('/stories/fr-a2-la-pelle');
   const data = JSON.stringify({...story, paragraphs: ['Maison']});
   await app.content.change('story', trx =>
-    trx.updateTable('content').set({data}).where('id', '=', story.id).execute(),
+    trx
+      .updateTable('content')
+      .set({data, version: 2})
+      .where('id', '=', story.id)
+      .execute(),
   );
   const {lookups} = await get(`/stories/${story.id}`);
   assert.deepEqual(

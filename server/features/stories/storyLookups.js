@@ -1,17 +1,16 @@
 import {setImmediate} from 'node:timers/promises';
 import {packLookups} from '#core/stories';
-import {analyse} from '../../lexicon/index.js';
+import {analyse, remembered} from '../../lexicon/index.js';
 
 const KEPT = 40;
 
 const lookUpEveryWord = async (lexicon, {lang: from, paragraphs}, to) => {
   const looked = [];
   for (const text of paragraphs) {
-    const words = analyse(text, from);
     looked.push(
-      words.map(({start}, index) => ({
-        start,
-        entries: lexicon.entriesAt(text, words, index, {from, to}),
+      analyse(text, from).map(word => ({
+        start: word.start,
+        entries: lexicon.entriesOf(word, {from, to}),
       })),
     );
     // A long story must not hold up other learners' requests.
@@ -20,21 +19,10 @@ const lookUpEveryWord = async (lexicon, {lang: from, paragraphs}, to) => {
   return packLookups(to, looked);
 };
 
-/** (lexicon) → (story, to) → its packed lookups. The latest are kept until their story is edited. */
-export const storyLookups = lexicon => {
-  const kept = new Map();
-  return async (story, to) => {
-    const key = `${story.id} ${to}`;
-    if (kept.get(key)?.story !== story) {
-      kept.set(key, {
-        story,
-        lookups: await lookUpEveryWord(lexicon, story, to),
-      });
-    }
-    const {lookups} = kept.get(key);
-    if (kept.size > KEPT) {
-      kept.delete(kept.keys().next().value);
-    }
-    return lookups;
-  };
-};
+/** (lexicon) → (story, to) → its packed lookups. The latest are kept until their text is edited. */
+export const storyLookups = lexicon =>
+  remembered(
+    KEPT,
+    (story, to) => lookUpEveryWord(lexicon, story, to),
+    ({lang, paragraphs}, to) => JSON.stringify([lang, to, paragraphs]),
+  );

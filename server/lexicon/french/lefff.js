@@ -32,15 +32,30 @@ const parseRow = line => {
 /** (word key) → Lefff's rows for that form: [{form, category, lemma, tag}]. */
 export const rowsOfForm = key => file.lines(`${key}\t`).map(parseRow);
 
-const SUPPLETIVE = ['être', 'avoir', 'aller'];
+const SUPPLETIVE = {
+  être: ['es', 'fu', 'fû', 'ser', 'so', 'sui', 'ét', 'êt'],
+  avoir: ['a', 'eu', 'eû', 'ont'],
+  aller: ['aill', 'all', 'ir', 'va', 'vont'],
+  oeil: ['oeil', 'yeux'],
+};
+// What can change at the end of a word: céd|er → cède, envoy|er → enverrai, trava|il → travaux.
+const CHANGING = {
+  nc: /(?<=^m)(on|a)(?=sieur|dame|demoiselle|seigneur).*|(?<=^bon|^gentil)homme|.{0,2}([- ].*)?$/,
+  v: /([eé][^aeiouy]+u?|o?y|.)er$|.{0,7}(?<!er)$/,
+};
 
-/** (lemma, category) → the rows of all its forms. */
-export const rowsOfLemma = (lemma, category) => {
-  const key = lemma.replace('œ', 'oe');
-  // No ending or change of stem reaches further back than seven letters, nor touches the first.
-  const stem = key.slice(0, Math.max(1, key.length - 7));
-  const prefix = SUPPLETIVE.includes(key) || key === 'oeil' ? '' : stem;
-  return file.linesWith(prefix, `\t${category}\t${key}\t`).map(parseRow);
+// How the forms of a lemma can begin. The longer that is, the less of the file is searched.
+const stemsOf = (key, category) =>
+  Object.hasOwn(SUPPLETIVE, key)
+    ? SUPPLETIVE[key]
+    : [key.replace(CHANGING[category], '') || key[0]];
+
+/** (lemma, 'v' | 'nc', the spelling to search near?) → the rows of a verb's forms, or of a noun's plurals. */
+export const rowsOfLemma = (lemma, category, near = lemma) => {
+  const keyOf = word => word.replace('œ', 'oe');
+  return stemsOf(keyOf(near), category)
+    .flatMap(stem => file.linesWith(stem, `\t${category}\t${keyOf(lemma)}\t`))
+    .map(parseRow);
 };
 
 const personsOf = (tense, tag) => {

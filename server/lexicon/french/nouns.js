@@ -31,7 +31,8 @@ export const nounLemma = ({form, lemma, tag}) => {
     return form;
   }
   if (!tag.includes('f')) {
-    return lemma;
+    // Lefff files "monsieur" under "Monsieur".
+    return form === form.toLowerCase() ? lemma.toLowerCase() : lemma;
   }
   const singular = tag.includes('p') ? form.replace(/s$/, '') : form;
   const isSingular = ({category, tag: other}) =>
@@ -53,11 +54,16 @@ const pluralOf = remembered(2000, (lemma, gender) => {
   );
   const source = own.find(row => row.lemma === lemma) ?? own[0];
   const other = {m: 'f', f: 'm'}[gender];
-  const plurals = (source ? rowsOfLemma(source.lemma, 'nc') : [])
+  const plurals = (source ? rowsOfLemma(source.lemma, 'nc', lemma) : [])
     .filter(({tag}) => !tag.includes('s') && !tag.includes(other))
-    .map(row => row.form);
+    .map(row => row.form)
+    // Lefff files abbreviations too: h, MM.
+    .filter(form => form.length >= lemma.length - 1);
   // Of "ciels" and "cieux", or "œils" and "yeux", the irregular one is the usual one.
-  return plurals.find(form => form.endsWith('x')) ?? plurals[0];
+  const regular = rowsOfForm(`${lemma}s`).find(row => row.category === 'nc');
+  return (
+    plurals.find(form => form.endsWith('x')) ?? regular?.form ?? plurals[0]
+  );
 });
 
 /** (noun, 'm' | 'f' | 'mf') → {definite, indefinite, plural?}, such as "l'homme", "un homme", "les hommes". */

@@ -26,6 +26,8 @@ const ADJECTIVAL = wordSet(`
 const SHADOWED = wordSet(
   'suivre faillir sommer étayer pleuvoir ouvrer parer saurer taire mirer',
 );
+// Other adjectives, such as "droit", are seldom adverbs.
+const OFTEN_ADVERBS = wordSet('même fort juste cher');
 const UNCOMMON = {alone: 2.5, besideCommon: 3.8};
 
 const verbRole = ({tense}) =>
@@ -84,7 +86,17 @@ const otherReading = (row, _, rows) => {
   }
   const [pos, role, cost] = CATEGORIES[category];
   if (category !== 'adj') {
-    return {lemma: row.form, pos, role, agreement, cost};
+    const isRare =
+      pos === 'adverb' &&
+      !OFTEN_ADVERBS.has(row.form) &&
+      rows.some(other => other.category === 'adj');
+    return {
+      lemma: row.form,
+      pos,
+      role,
+      agreement,
+      cost: cost + (isRare ? 1.3 : 0),
+    };
   }
   const isParticiple = tag.startsWith('K');
   const lemma = isParticiple ? masculineParticiple(row) : row.lemma;

@@ -1,6 +1,7 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync, readFileSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
+import {remembered} from '../remembered.js';
 
 // FreeDict names its files by ISO 639-3 codes.
 const CODES = Object.fromEntries(
@@ -48,32 +49,22 @@ const parseArticle = article => {
 /** The FreeDict dictionaries, in dictd format, that an operator has put in a folder. */
 export class FreeDict {
   constructor(directory) {
-    this.directory = directory;
-    this.opened = new Map();
-  }
-
-  open(from, to) {
-    const name = `freedict-${CODES[from]}-${CODES[to]}`;
-    const path = join(this.directory, name);
-    if (!this.opened.has(name) && existsSync(`${path}.dict.dz`)) {
-      this.opened.set(name, {
-        index: readFileSync(`${path}.index`),
-        articles: gunzipSync(readFileSync(`${path}.dict.dz`)),
-      });
-      if (this.opened.size > OPEN_AT_ONCE) {
-        this.opened.delete(this.opened.keys().next().value);
-      }
-    }
-    return this.opened.get(name);
+    this.installed = new Set(
+      existsSync(directory) ? readdirSync(directory) : [],
+    );
+    this.open = remembered(OPEN_AT_ONCE, name => ({
+      index: readFileSync(join(directory, `${name}.index`)),
+      articles: gunzipSync(readFileSync(join(directory, `${name}.dict.dz`))),
+    }));
   }
 
   /** ({lemma, pos, from, to}) → its meanings, or none when that pair is not installed. */
   meanings({lemma, pos, from, to}) {
-    const dictionary = this.open(from, to);
-    if (!dictionary) {
+    const name = `freedict-${CODES[from]}-${CODES[to]}`;
+    if (!this.installed.has(`${name}.dict.dz`)) {
       return [];
     }
-    const {index, articles} = dictionary;
+    const {index, articles} = this.open(name);
     // dictd indexes a headword in lower case, without its punctuation.
     const key = `\n${lemma.toLowerCase().replace(/[^\p{L}\p{M}\p{N} ]/gu, '')}\t`;
     const found = [];

@@ -1,4 +1,4 @@
-import {existsSync, readFileSync, readdirSync} from 'node:fs';
+import {readFileSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
 import {LANGUAGES} from '#core';
 import {wordKey} from '#core/words';
@@ -21,9 +21,14 @@ export const PARTS_OF_SPEECH = [
   'other',
 ];
 
+/** [from, to] for each folder of content/glossary/. */
+export const GLOSSARIES = readdirSync(join(CONTENT_DIR, 'glossary')).map(name =>
+  name.split('-'),
+);
+
 const readFolder = (folder, extension) => {
   const directory = join(CONTENT_DIR, folder);
-  return (existsSync(directory) ? readdirSync(directory) : [])
+  return readdirSync(directory)
     .filter(name => name.endsWith(extension))
     .sort(
       (a, b) =>
@@ -49,58 +54,75 @@ export const readGlossary = (from, to) =>
 const readVocabulary = () =>
   readFolder('vocabulary', '.json').flatMap(text => JSON.parse(text).words);
 
-const addTo = (index, key, row) => {
-  index.set(key, [...(index.get(key) ?? []), row]);
+const glossaryRows = (from, to) =>
+  readGlossary(from, to).flatMap(({lemma, pos, meanings}) => [
+    {source: 'glossary', lang: from, lemma, pos, words: {[to]: meanings}},
+    ...meanings
+      // A meaning with a note, such as "of (a place)", is not a headword.
+      .filter(meaning => !meaning.includes('('))
+      .map(meaning => ({
+        source: 'reversed',
+        lang: to,
+        lemma: meaning,
+        pos,
+        words: {[from]: [lemma]},
+      })),
+  ]);
+
+const vocabularyRows = ({pos, gender, level, ...fields}) => {
+  const terms = Object.entries(fields).filter(([lang]) =>
+    LANGUAGES.includes(lang),
+  );
+  const words = Object.fromEntries(
+    terms.map(([lang, term]) => [lang, term.split(/[,،，]\s*/)]),
+  );
+  return terms.map(([lang, lemma]) => ({
+    source: 'vocabulary',
+    lang,
+    lemma,
+    pos,
+    gender,
+    level,
+    words,
+  }));
 };
 
-// A row is {lemma, pos, words: {language: meanings}}, filed under "language lemma".
-const indexes = once(() => {
-  const [glossary, vocabulary, reversed] = [new Map(), new Map(), new Map()];
-  for (const [from, to] of [
-    ['fr', 'en'],
-    ['en', 'fr'],
-  ]) {
-    for (const {lemma, pos, meanings} of readGlossary(from, to)) {
-      addTo(glossary, `${from} ${wordKey(lemma)}`, {
-        lemma,
-        pos,
-        words: {[to]: meanings},
-      });
-      // A meaning with a note, such as "of (a place)", is not a headword.
-      for (const meaning of meanings.filter(each => !each.includes('('))) {
-        addTo(reversed, `${to} ${wordKey(meaning)}`, {
-          lemma: meaning,
-          pos,
-          words: {[from]: [lemma]},
-        });
-      }
+const keyOf = (lang, lemma) => `${lang} ${wordKey(lemma)}`;
+const firstWordOf = key => /^\S+ [^ '-]*/.exec(key)[0];
+
+/** () → {rows: Map of "language lemma" → rows, openers: the keys of words that begin an expression} */
+export const loadWordLists = once(() => {
+  const all = [
+    ...GLOSSARIES.flatMap(pair => glossaryRows(...pair)),
+    ...readVocabulary().flatMap(vocabularyRows),
+  ];
+  const rows = new Map();
+  const openers = new Set();
+  const isReversed = row => row.source === 'reversed';
+  for (const row of all.sort((a, b) => isReversed(a) - isReversed(b))) {
+    const key = keyOf(row.lang, row.lemma);
+    rows.set(key, [...(rows.get(key) ?? []), row]);
+    if (firstWordOf(key) !== key) {
+      openers.add(firstWordOf(key));
     }
   }
-  for (const {pos, gender, level, ...fields} of readVocabulary()) {
-    const terms = Object.entries(fields).filter(([lang]) =>
-      LANGUAGES.includes(lang),
-    );
-    const words = Object.fromEntries(
-      terms.map(([lang, term]) => [lang, term.split(/[,،，]\s*/)]),
-    );
-    for (const [lang, term] of terms) {
-      addTo(vocabulary, `${lang} ${wordKey(term)}`, {
-        lemma: term,
-        pos,
-        gender,
-        level,
-        words,
-      });
-    }
-  }
-  return {glossary, vocabulary, reversed};
+  return {rows, openers};
 });
+
+const rowsAnywhere = (lang, lemma) =>
+  loadWordLists().rows.get(keyOf(lang, lemma)) ?? [];
+
+/** (lang, word) → whether a listed expression may begin with it. */
+export const opensExpression = (lang, word) =>
+  loadWordLists().openers.has(firstWordOf(keyOf(lang, word)));
 
 const CONTENT_WORD = /^(noun|verb|adjective|name)$/;
 
 // Dictionaries disagree about what the small words are, so among those any row will do.
-const rowsOf = (source, lang, lemma, pos) => {
-  const rows = indexes()[source].get(`${lang} ${wordKey(lemma)}`) ?? [];
+const rowsOf = (source, {lemma, pos, from, to}) => {
+  const rows = rowsAnywhere(from, lemma).filter(
+    row => row.source === source && row.words[to],
+  );
   const exact = rows.filter(row => row.pos === pos);
   return exact.length > 0 || CONTENT_WORD.test(pos)
     ? exact
@@ -108,16 +130,11 @@ const rowsOf = (source, lang, lemma, pos) => {
 };
 
 /** ({lemma, pos, from, to}) → its meanings in the glossary and the vocabulary table. */
-export const listedMeanings = ({lemma, pos, from, to}) => {
+export const listedMeanings = query => {
   const meaningsIn = source =>
-    rowsOf(source, from, lemma, pos).flatMap(row => row.words[to] ?? []);
+    rowsOf(source, query).flatMap(row => row.words[query.to]);
   const direct = [...meaningsIn('glossary'), ...meaningsIn('vocabulary')];
   return direct.length > 0 ? direct : meaningsIn('reversed');
-};
-
-const rowsAnywhere = (lang, lemma) => {
-  const key = `${lang} ${wordKey(lemma)}`;
-  return Object.values(indexes()).flatMap(index => index.get(key) ?? []);
 };
 
 /** (lang, lemma, pos) → the lemma with the capitals that the lists give it: Monday, French. */
@@ -131,4 +148,4 @@ export const listedPartsOfSpeech = (lang, lemma) => [
 
 /** (lang, lemma, pos) → {level, gender?} from the vocabulary table, or undefined. */
 export const vocabularyFacts = (lang, lemma, pos) =>
-  rowsOf('vocabulary', lang, lemma, pos)[0];
+  rowsOf('vocabulary', {lemma, pos, from: lang, to: lang})[0];

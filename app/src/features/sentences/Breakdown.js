@@ -16,7 +16,7 @@ const Breakdown = ({sentence, guide}) => {
       <Panel>
         <Text variant="heading">{t('sentences.words')}</Text>
         {tokens.map((token, index) => (
-          <WordRow key={index} token={token} />
+          <WordRow key={index} token={token} meanings={guide.meanings} />
         ))}
       </Panel>
       {tokens.map(

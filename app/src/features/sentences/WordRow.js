@@ -1,12 +1,15 @@
+import {meaningKey} from '@exam-prep/core/sentences';
 import {headwordOf} from '@exam-prep/core/words';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Row, Text} from '../../components';
 import {colors, space} from '../../config/theme';
 
-const WordRow = ({token}) => {
+/** A word, its meaning in the learner's language where one is listed, and in English. */
+const WordRow = ({token, meanings}) => {
   const {t} = useTranslation();
   const {surface, pos, gender, tense, meaning} = token;
+  const own = meanings.words[meaningKey(token)];
   const facts = [
     t(`lookup.pos.${pos}`),
     gender && t(`lookup.gender.${gender}`),
@@ -18,7 +21,12 @@ const WordRow = ({token}) => {
         <Text variant="label" tone="link" lang="fr">
           {surface}
         </Text>
-        <Text lang="en">{meaning}</Text>
+        <Row style={styles.line}>
+          {own && <Text lang={meanings.to}>{own}</Text>}
+          <Text lang="en" tone={own ? 'muted' : undefined}>
+            {meaning}
+          </Text>
+        </Row>
       </Row>
       <Row spread style={styles.line}>
         <Text variant="small" lang="fr">
@@ -34,7 +42,7 @@ const WordRow = ({token}) => {
 
 const styles = StyleSheet.create({
   word: {paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.line},
-  line: {rowGap: 0, columnGap: space.md},
+  line: {flexShrink: 1, rowGap: 0, columnGap: space.md},
 });
 
 export default WordRow;

@@ -5,13 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {Choice, Dialog, Field, Loading, Notice, Sheet} from '../../components';
 import {errorText} from '../../services/i18n';
 import {useTextScale} from '../../store/settings';
+import DeckSelect from './DeckSelect';
 import EntryPanel from './EntryPanel';
 import GrammarPanel from './GrammarPanel';
 import LanguagePair from './LanguagePair';
 import LookupFailure from './LookupFailure';
 import OtherReadings from './OtherReadings';
-import SaveToDeck from './SaveToDeck';
+import SaveButton from './SaveButton';
 import {useLookup} from './useLookup';
+import {useSaving} from './useSaving';
 import {rememberMeaningLang, useMeaningLang} from './meaningLang';
 
 const backOf = entry => (entry?.fallback ?? entry)?.meanings.join('; ') ?? '';
@@ -19,6 +21,7 @@ const backOf = entry => (entry?.fallback ?? entry)?.meanings.join('; ') ?? '';
 /** The sheet for the word at offset `start` of `text`. `known` is as for TappableText. */
 const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
   const {t} = useTranslation();
+  // Large text leaves room for the meaning and Save alone. The choices follow them.
   const isLarge = useTextScale() >= 1.5;
   const [pair, setPair] = useState({from: lang, to: useMeaningLang(lang)});
   const [start, setStart] = useState(tapped);
@@ -49,26 +52,27 @@ const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
       rememberMeaningLang(next.to);
     }
   };
-  const save = (
-    <SaveToDeck
-      card={{front: entry?.headword ?? word, back, example: sentence}}
-      frontLang={pair.from}
-      backLang={
-        back === typed.trim() ? pair.to : (entry?.fallback?.lang ?? pair.to)
-      }
-      disabled={!back}
-      onSaved={() => setSaved(typed)}
-    />
-  );
+  const saving = useSaving({
+    card: {front: entry?.headword ?? word, back, example: sentence},
+    frontLang: pair.from,
+    backLang:
+      back === typed.trim() ? pair.to : (entry?.fallback?.lang ?? pair.to),
+    onSaved: () => setSaved(typed),
+  });
+  const languages = <LanguagePair {...pair} onChange={changePair} />;
   return (
     <Sheet
       title={word}
       titleLang={lang}
-      footer={!isLarge && save}
+      footer={
+        <SaveButton saving={saving}>
+          {!isLarge && <DeckSelect hideLabel saving={saving} />}
+        </SaveButton>
+      }
       onClose={
         typed.trim() === saved.trim() ? onClose : () => setClosing(true)
       }>
-      <LanguagePair {...pair} onChange={changePair} />
+      {!isLarge && languages}
       {parts.length > 1 && (
         <Choice
           hideLabel
@@ -96,7 +100,8 @@ const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
           onChangeText={setTyped}
         />
       )}
-      {isLarge && save}
+      {isLarge && languages}
+      {isLarge && <DeckSelect saving={saving} />}
       {entry && (
         <GrammarPanel
           key={`${start} ${entry.headword}`}

@@ -1,4 +1,4 @@
 import {request} from './request';
 
-/** () → {sets, sentences, rules, conjugations}: all that the trainer needs offline. */
-export const getSentences = () => request('GET', '/sentences');
+/** (language of the meanings) → {sets, sentences, rules, conjugations, meanings}: all that the trainer needs offline. */
+export const fetchSentences = to => request('GET', '/sentences', {query: {to}});

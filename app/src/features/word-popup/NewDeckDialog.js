@@ -3,7 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Dialog, FormField, Notice, useTask} from '../../components';
 
-const NewDeckSheet = ({onCreate, onClose}) => {
+const NewDeckDialog = ({onCreate, onClose}) => {
   const {t} = useTranslation();
   const {control, handleSubmit} = useForm({defaultValues: {name: ''}});
   const create = useTask(({name}) => onCreate(name));
@@ -28,4 +28,4 @@ const NewDeckSheet = ({onCreate, onClose}) => {
   );
 };
 
-export default NewDeckSheet;
+export default NewDeckDialog;
