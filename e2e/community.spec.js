@@ -1,14 +1,12 @@
 import {
-  LOOKS,
   button,
-  checkLook,
   expect,
   newLearner,
   openTab,
   press,
   signIn,
-  stringsFor,
   test,
+  testEveryLook,
   text,
 } from './support/index.js';
 
@@ -46,7 +44,6 @@ test('a language with no decks offers the others, and the exam’s language come
   const settings = {nativeLang: 'de', examTarget: 'celpip'};
   await signIn(page, await newLearner(server.url, settings), 'community');
   await expect(text(page, 'No decks in German yet')).toBeVisible();
-  await checkLook(page, 'community-none');
   await press(page, 'Portuguese');
   const targets = page.getByRole('radio');
   await expect(targets).toHaveText([/English/, /French/]);
@@ -75,19 +72,20 @@ test('offline, decks seen before can be added and other languages say why not', 
   await expect(text(page, 'une maison')).toBeVisible();
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`community decks are whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    await page.setViewportSize(viewport);
-    await signIn(page, await newLearner(server.url, settings), 'community');
+testEveryLook(
+  'community decks are whole and accessible',
+  async ({page, learner, t, look}) => {
+    await signIn(page, learner, 'community');
     const firstDeck = button(page, / \(/).first();
     await firstDeck.waitFor();
-    await checkLook(page, `community-${name}`);
+    await look('community');
     await firstDeck.click();
     await button(page, t('community.add')).waitFor();
-    await checkLook(page, `community-preview-${name}`);
-  });
-}
+    await look('community-preview');
+    await page.reload();
+    await press(page, new RegExp(`^${t('community.lang')}`));
+    await page.getByRole('dialog').getByText('Deutsch').click();
+    await text(page, t('community.others')).waitFor();
+    await look('community-none');
+  },
+);

@@ -1,19 +1,16 @@
 import {DAY_MS} from '#core';
 import {push, reviewRecord} from '../server/testing/records.js';
 import {
-  LOOKS,
   button,
-  checkLook,
   dueCount,
   expect,
   field,
-  newLearner,
   openTab,
   press,
   readyForOffline,
   signIn,
-  stringsFor,
   test,
+  testEveryLook,
   text,
 } from './support/index.js';
 
@@ -164,16 +161,10 @@ test('a browser saves the reminder time and says where it will ring', async ({
   await expect.poll(account).toMatchObject({reminderTime: null});
 });
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`spreading, statistics and the reminder are whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
-    const t = stringsFor(settings.uiLang);
-    const learner = await newLearner(server.url, {
-      ...settings,
-      reminderTime: '19:30',
-    });
+testEveryLook(
+  'spreading, statistics and the reminder are whole and accessible',
+  async ({page, learner, t, look}) => {
+    await learner.patch('/me', {reminderTime: '19:30'});
     const {cards} = await learner.addDeck(pileOf(400));
     await addHistory(
       learner,
@@ -182,25 +173,24 @@ for (const {name, settings, viewport} of LOOKS) {
         .slice(0, 200)
         .map((_, n) => [Math.floor(n ** 1.5) % 26, n % 7 ? 'good' : 'again']),
     );
-    await page.setViewportSize(viewport);
-    const look = async (screen, target) => {
+    const lookAt = async (screen, target) => {
       await target.scrollIntoViewIfNeeded();
-      await checkLook(page, `${screen}-${name}`);
+      await look(screen);
     };
 
     await signIn(page, learner);
     await press(page, t('spread.offer'));
-    await look('spread', field(page, t('spread.days')));
+    await lookAt('spread', field(page, t('spread.days')));
     await press(page, t('spread.confirm'));
     await press(page, t('common.dismiss'));
-    await look('spread-undo', button(page, t('spread.undo')));
-    await page.goto(`${server.url}/app/statistics`);
-    await look('statistics', chart(page, t('statistics.reviews')));
-    await look('forecast', text(page, t('statistics.forecastNote')));
-    await page.goto(`${server.url}/app/settings`);
-    await look(
+    await lookAt('spread-undo', button(page, t('spread.undo')));
+    await page.goto(`${learner.url}/app/statistics`);
+    await lookAt('statistics', chart(page, t('statistics.reviews')));
+    await lookAt('forecast', text(page, t('statistics.forecastNote')));
+    await page.goto(`${learner.url}/app/settings`);
+    await lookAt(
       'reminder',
       button(page, new RegExp(t('reminder.minute'))).last(),
     );
-  });
-}
+  },
+);

@@ -1,33 +1,24 @@
 import {push, reviewRecord} from '../server/testing/records.js';
+import {chooseFile, savedFile} from './support/files.js';
 import {
-  LOOKS,
+  AWKWARD_WORDS,
   button,
-  checkLook,
   field,
-  newLearner,
   press,
   signIn,
-  stringsFor,
   test,
+  testEveryLook,
 } from './support/index.js';
-import {chooseFile, savedFile} from './support/files.js';
 
-const WORDS = [
-  ['le déménagement', 'moving house', 'Le déménagement est prévu samedi.'],
-  ['Ça va ?', 'حالت چطور است؟'],
-  ['un bail', 'a lease'],
-];
-const LIST = 'le loyer\trent\nun bail\ta lease\nمرحبا!\tHello!\nle préavis';
+const LIST = 'le loyer\trent\tB1\nun bail\ta lease\nمرحبا!\tHello!\nle préavis';
 
-for (const {name, settings, viewport} of LOOKS) {
-  test(`import, search and backup are whole and accessible: ${name}`, async ({
-    page,
-    server,
-  }) => {
+testEveryLook(
+  'import, search and backup are whole and accessible',
+  async ({page, learner, t, look}) => {
     test.slow();
-    const t = stringsFor(settings.uiLang);
-    const learner = await newLearner(server.url, settings);
-    const {deck, cards} = await learner.addDeck(WORDS, {name: 'Logement'});
+    const {deck, cards} = await learner.addDeck(AWKWARD_WORDS, {
+      name: 'Logement',
+    });
     await push(
       learner,
       'reviews',
@@ -39,9 +30,7 @@ for (const {name, settings, viewport} of LOOKS) {
         ),
       ),
     );
-    await page.setViewportSize(viewport);
-    const look = screen => checkLook(page, `${screen}-${name}`);
-    const open = path => page.goto(`${server.url}/app/${path}`);
+    const open = path => page.goto(`${learner.url}/app/${path}`);
 
     await signIn(page, learner, 'backup');
     const backup = await savedFile(page, t('backup.save'));
@@ -77,9 +66,11 @@ for (const {name, settings, viewport} of LOOKS) {
     await field(page, t('import.paste')).fill(LIST);
     await button(page, t('import.swap')).waitFor();
     await look('import-pasted');
+    await page.getByText('le loyer', {exact: true}).scrollIntoViewIfNeeded();
+    await look('import-cards');
     await page.getByText('le préavis', {exact: true}).scrollIntoViewIfNeeded();
     await look('import-preview');
     await press(page, t('import.layout'));
     await look('import-layout');
-  });
-}
+  },
+);
