@@ -67,7 +67,7 @@ export class Batch {
   async flush() {
     for (const [kind, rows] of Object.entries(this.changed)) {
       await (kind === 'schedules'
-        ? this.rows.save('cards', [...rows], ['seq', ...SCHEDULE_COLUMNS])
+        ? this.rows.update('cards', [...rows], ['seq', ...SCHEDULE_COLUMNS])
         : this.rows.save(kind, [...rows]));
       rows.clear();
     }

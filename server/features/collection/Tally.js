@@ -34,6 +34,6 @@ export class Tally {
   }
 
   save() {
-    return this.rows.save('decks', [...this.changed], ['liveCards']);
+    return this.rows.update('decks', [...this.changed], ['liveCards']);
   }
 }

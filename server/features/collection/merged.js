@@ -7,11 +7,11 @@ export const placeOf = card => `${card.deckId} ${card.frontKey}`;
 
 export const isLive = card => !card.deletedAt && !card.mergedInto;
 
-/** (rows, ids) → those cards by id, with every card that they were merged into. */
-export const loadCards = async (rows, ids) => {
+/** (rows, ids, columns?) → those cards by id, with every card that they were merged into. */
+export const loadCards = async (rows, ids, columns) => {
   const cards = new Map();
   for (let wanted = ids; wanted.length > 0;) {
-    const found = await rows.where('cards', 'id', wanted);
+    const found = await rows.where('cards', 'id', wanted, columns);
     found.forEach(card => cards.set(card.id, card));
     wanted = found
       .map(card => card.mergedInto)

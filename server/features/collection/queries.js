@@ -1,9 +1,10 @@
 import {sql} from 'kysely';
 import {runCompiled, runsOf} from '../../db/compiled.js';
-import {upsertRows} from '../../db/upsert.js';
+import {updateRows, upsertRows} from '../../db/upsert.js';
 import {ApiError} from '../../errors.js';
 
 const VALUES_PER_QUERY = 512;
+const KEYS = ['userId', 'id'];
 
 /** The rows of one user's collection. `db` may be a transaction. */
 export class Rows {
@@ -68,13 +69,19 @@ export class Rows {
     }
   }
 
-  async where(table, column, values) {
+  /** Gives whole rows, or `only` those columns. */
+  async where(table, column, values, only) {
     const wanted = [...new Set(values)].filter(Boolean);
     let found = [];
     for (const run of runsOf(wanted, VALUES_PER_QUERY)) {
       found = found.concat(
-        await this.run(`${table} by ${column}`, run, (userId, ...slots) =>
-          this.select(table, userId).selectAll().where(column, 'in', slots),
+        await this.run(
+          `${table} ${only} by ${column}`,
+          run,
+          (userId, ...slots) =>
+            this.select(table, userId)
+              .$call(query => (only ? query.select(only) : query.selectAll()))
+              .where(column, 'in', slots),
         ),
       );
     }
@@ -114,8 +121,12 @@ export class Rows {
       .execute();
   }
 
-  save(table, rows, only) {
-    return upsertRows(this.db, table, ['userId', 'id'], rows, only);
+  save(table, rows) {
+    return upsertRows(this.db, table, KEYS, rows);
+  }
+
+  update(table, rows, columns) {
+    return updateRows(this.db, table, KEYS, rows, columns);
   }
 
   since(table, after, limit = Number.MAX_SAFE_INTEGER) {

@@ -1,7 +1,21 @@
 import {toIso} from '#core';
 import {justAfter, placeAct} from '#core/sync';
 import {loadCards, survivorOf} from './merged.js';
-import {addEntry, offerSchedule, rebuildSchedules} from './schedules.js';
+import {
+  SCHEDULE_COLUMNS,
+  addEntry,
+  offerSchedule,
+  rebuildSchedules,
+} from './schedules.js';
+
+// A card's text is not needed here, and reading it is much of a large batch's time.
+const CARD_COLUMNS = [
+  'userId',
+  'id',
+  'createdAt',
+  'mergedInto',
+  ...SCHEDULE_COLUMNS,
+];
 
 /** Log entry id → its order, for those that the records were made on. Most are a card's latest. */
 const baseOrders = async (rows, records, cards) => {
@@ -54,6 +68,7 @@ export const saveReviews = async (batch, records) => {
   const cards = await loadCards(
     rows,
     records.map(record => log.get(record.id)?.cardId ?? record.cardId),
+    CARD_COLUMNS,
   );
   const orders = await baseOrders(rows, records, cards);
   const outdated = new Set();
