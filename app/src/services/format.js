@@ -1,6 +1,6 @@
 import {MINUTE_MS, DAY_MS} from '@exam-prep/core';
 import dayjs from 'dayjs';
-import i18n from './i18n';
+import i18n, {numberFormat} from './i18n';
 
 const DATE_STYLES = {
   day: {month: 'short', day: 'numeric'},
@@ -17,7 +17,7 @@ const DATE_STYLES = {
 
 /** (number, Intl options?) → text in the interface language's digits. */
 export const formatNumber = (value, options) =>
-  i18n.format(value, 'number', i18n.language, options);
+  numberFormat(options).format(value);
 
 /** (time, 'day' | 'date' | 'time' | 'moment') → text, always in the Gregorian calendar. */
 export const formatDate = (time, style = 'date') =>

@@ -32,6 +32,15 @@ test('Arabic has its six plurals', async () => {
   ]);
 });
 
+test('new numbers in a sentence make no new formats', () => {
+  const progress = n => i18n.t('review.progress', {n, total: 2000});
+  progress(1);
+  const made = jest.spyOn(Intl, 'NumberFormat');
+  expect([2, 1500].map(progress)).toEqual(['2 of 2,000', '1,500 of 2,000']);
+  expect(made).not.toHaveBeenCalled();
+  made.mockRestore();
+});
+
 test('a Persian date is Gregorian', async () => {
   await i18n.changeLanguage('fa');
   expect(formatDate(new Date(2027, 0, 10))).toBe('۱۰ ژانویه ۲۰۲۷');

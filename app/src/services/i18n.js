@@ -13,6 +13,22 @@ i18n.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+const numberFormats = new Map();
+
+/** (Intl options?, language?) → a number format, made once. */
+export const numberFormat = (options, lng = i18n.language) => {
+  const key = lng + JSON.stringify(options);
+  if (!numberFormats.has(key)) {
+    numberFormats.set(key, new Intl.NumberFormat(lng, options));
+  }
+  return numberFormats.get(key);
+};
+
+// The library's own makes, and keeps, a format for every new value.
+i18n.services.formatter.add('number', (value, lng) =>
+  numberFormat(undefined, lng).format(value),
+);
+
 /** (error with a `code`) → its message in the interface language. */
 export const errorText = error =>
   i18n.t([`errors.${error?.code}`, 'errors.unknown']);
