@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.outline,
     backgroundColor: colors.panel,
     color: colors.text,
   },

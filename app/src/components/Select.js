@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.field,
     borderWidth: 1,
-    borderColor: colors.line,
+    borderColor: colors.outline,
     backgroundColor: colors.panel,
   },
   text: {flexGrow: 1, flexShrink: 1},

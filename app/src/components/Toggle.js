@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     padding: 3,
     borderRadius: 16,
     alignItems: 'flex-start',
-    backgroundColor: colors.muted,
+    backgroundColor: colors.outline,
   },
   on: {alignItems: 'flex-end', backgroundColor: colors.action},
   thumb: {
