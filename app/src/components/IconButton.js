@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radius} from '../config/theme';
 import Icon from './Icon';
@@ -18,4 +19,4 @@ const styles = StyleSheet.create({
   filled: {backgroundColor: colors.inset},
 });
 
-export default IconButton;
+export default memo(IconButton);

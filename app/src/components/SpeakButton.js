@@ -1,6 +1,7 @@
 import {languageName} from '@exam-prep/core';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {speak, stopSpeaking} from '../services/speech';
 import {showToast} from '../store/toast';
 import IconButton from './IconButton';
@@ -20,7 +21,7 @@ const SpeakButton = ({text, lang, label, ...rest}) => {
     [text],
   );
 
-  const start = async () => {
+  const start = useLatestCallback(async () => {
     isOwnVoice.current = true;
     setSpeaking(true);
     const outcome = await speak(text, lang);
@@ -31,7 +32,7 @@ const SpeakButton = ({text, lang, label, ...rest}) => {
         t('common.noVoice', {language: languageName(lang, i18n.language)}),
       );
     }
-  };
+  });
   return (
     <IconButton
       filled

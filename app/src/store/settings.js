@@ -20,8 +20,8 @@ export const useDirection = () =>
   useSettings(state => languageDirection(state.uiLang));
 
 useSettings.subscribe(({uiLang}) => {
-  setPageLanguage(uiLang, languageDirection(uiLang));
   if (uiLang !== i18n.language) {
+    setPageLanguage(uiLang, languageDirection(uiLang));
     i18n.changeLanguage(uiLang);
   }
 });

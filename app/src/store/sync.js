@@ -16,6 +16,10 @@ export const useSync = create(() => ({
 
 export const useOnline = () => useSync(state => state.online);
 
+/** Whether the last sync reached the server and failed there. */
+export const hasFailed = ({error}) =>
+  Boolean(error) && error.code !== 'offline';
+
 const sum = counts =>
   Object.values(counts).reduce((total, count) => total + count, 0);
 
@@ -107,5 +111,5 @@ useCollectionStore.subscribe(
 /** Whether this device is still fetching the account's cards for the first time. */
 export const useDownloading = () => {
   const downloaded = useCollectionStore(state => state.downloaded);
-  return useSync(state => state.syncing && !state.error) && !downloaded;
+  return useSync(state => !downloaded && state.syncing && !state.error);
 };

@@ -1,4 +1,5 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {accountStorage} from './session';
 import {useOnline} from './sync';
 
@@ -9,8 +10,7 @@ import {useOnline} from './sync';
 export const useRemote = (key, fetch, {keep = true} = {}) => {
   const [state, setState] = useState({key});
   const [tries, setTries] = useState(0);
-  const latestFetch = useRef(fetch);
-  latestFetch.current = fetch;
+  const latestFetch = useLatestCallback(fetch);
   const online = useOnline();
 
   useEffect(() => {
@@ -29,7 +29,7 @@ export const useRemote = (key, fetch, {keep = true} = {}) => {
           () => {},
         )
       : Promise.resolve();
-    latestFetch.current().then(
+    latestFetch().then(
       data => {
         update(() => ({data}));
         // A full disk should not hide what has just arrived.
@@ -42,7 +42,7 @@ export const useRemote = (key, fetch, {keep = true} = {}) => {
     return () => {
       current = false;
     };
-  }, [key, keep, tries]);
+  }, [key, keep, tries, latestFetch]);
 
   const reload = useCallback(() => {
     setState(({error, ...rest}) => rest);

@@ -1,16 +1,16 @@
-import {useCallback, useRef} from 'react';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Text, Touchable} from '../../components';
+import useLatestCallback from 'use-latest-callback';
+import {Text, Touchable, useSettled} from '../../components';
 import {colors, radius, shadow} from '../../config/theme';
 import RatingButtons from './RatingButtons';
 
 /** The four ratings keep their place while hidden, and Show answer covers exactly that space. */
-const AnswerBar = ({card, revealed, ready, onReveal, onRate}) => {
+const AnswerBar = ({card, turn, revealed, onReveal, onRate}) => {
   const {t} = useTranslation();
-  const latest = useRef(null);
-  latest.current = revealed && ready ? onRate : null;
-  const rate = useCallback(rating => latest.current?.(rating), []);
+  const ready = useSettled(`${turn} ${revealed}`);
+  const rate = useLatestCallback(rating => revealed && ready && onRate(rating));
   // Hidden buttons are redrawn only once the next card has been painted.
   const drawn = useRef(null);
   if (revealed || ready || !drawn.current) {

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SpeakButton, Text, useFittingVariant} from '../../components';
 import {space} from '../../config/theme';
@@ -15,4 +16,4 @@ const styles = StyleSheet.create({
   side: {alignItems: 'center', gap: space.sm},
 });
 
-export default CardSide;
+export default memo(CardSide);

@@ -1,5 +1,5 @@
 import {compareAnswer} from '@exam-prep/core/answers';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -13,11 +13,13 @@ import {colors, radius, shadow, space} from '../../config/theme';
 import CardSide from './CardSide';
 
 /** The question, and once revealed the answer. A deck that asks for typing starts from the meaning. */
-const Flashcard = ({card, deck, revealed, onReveal}) => {
+const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
   const {t} = useTranslation();
   const scroller = useRef(null);
   const height = useRef(0);
-  const [typed, setTyped] = useState('');
+  const scrolled = useRef(false);
+  const [attempt, setAttempt] = useState(null);
+  const typed = attempt?.turn === turn ? attempt.text : '';
   const front = {
     text: card.front,
     lang: deck.frontLang,
@@ -38,9 +40,18 @@ const Flashcard = ({card, deck, revealed, onReveal}) => {
     [announced],
   );
 
+  // One card follows another in the same views, which is quicker than building them again.
+  useLayoutEffect(() => {
+    if (scrolled.current) {
+      scrolled.current = false;
+      scroller.current.scrollTo({y: 0, animated: false});
+    }
+  }, [turn]);
+
   const bringIntoView = ({nativeEvent: {layout}}) => {
     const hidden = layout.y + layout.height - height.current;
     if (hidden > 0) {
+      scrolled.current = true;
       scroller.current?.scrollTo({
         y: Math.min(layout.y, hidden + space.lg),
         animated: false,
@@ -57,6 +68,7 @@ const Flashcard = ({card, deck, revealed, onReveal}) => {
       <ScrollView
         ref={scroller}
         tabIndex={0}
+        onScroll={() => (scrolled.current = true)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}>
         <Pressable
@@ -95,7 +107,7 @@ const Flashcard = ({card, deck, revealed, onReveal}) => {
                   autoCorrect={false}
                   spellCheck={false}
                   value={typed}
-                  onChangeText={setTyped}
+                  onChangeText={text => setAttempt({turn, text})}
                   onSubmitEditing={onReveal}
                 />
               )}

@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IconButton, Screen, Segments, Text, useSettled} from '../../components';
+import useLatestCallback from 'use-latest-callback';
+import {Screen, Segments, Text} from '../../components';
 import {ratingColors} from '../../config/theme';
 import {tap} from '../../services/haptics';
 import {rememberActivity} from '../../store/activity';
 import AnswerBar from './AnswerBar';
+import CardActions from './CardActions';
 import Flashcard from './Flashcard';
 import Summary from './Summary';
 import SwipeToRate from './SwipeToRate';
@@ -16,8 +18,14 @@ const ReviewScreen = ({navigation, route}) => {
   const deckId = route.params?.deckId;
   const review = useReview(deckId);
   const {card, deck, turn, revealed, ratings, total, reveal, undo} = review;
-  const ready = useSettled(`${turn} ${revealed}`);
   useReviewKeys(review);
+  const edit = useLatestCallback(() =>
+    navigation.navigate('CardForm', {cardId: card.id}),
+  );
+  const rate = useLatestCallback(rating => {
+    tap();
+    review.rate(rating);
+  });
 
   useEffect(() => {
     rememberActivity({
@@ -28,44 +36,19 @@ const ReviewScreen = ({navigation, route}) => {
   }, [deckId]);
 
   if (!card) {
-    return (
-      <Summary
-        title={t('activity.review')}
-        deckId={deckId}
-        review={review}
-        ready={ready}
-      />
-    );
+    return <Summary deckId={deckId} review={review} />;
   }
-  const rate = rating => {
-    tap();
-    review.rate(rating);
-  };
   const progress = t('review.progress', {n: ratings.length + 1, total});
   return (
     <Screen
       scroll={false}
       title={<Text variant="label">{progress}</Text>}
-      actions={
-        <>
-          <IconButton
-            icon="corner-up-left"
-            label={t('review.undo')}
-            disabled={!undo}
-            onPress={undo}
-          />
-          <IconButton
-            icon="edit-2"
-            label={t('cardForm.edit')}
-            onPress={() => navigation.navigate('CardForm', {cardId: card.id})}
-          />
-        </>
-      }
+      actions={<CardActions onUndo={undo} onEdit={edit} />}
       footer={
         <AnswerBar
           card={card}
           revealed={revealed}
-          ready={ready}
+          turn={turn}
           onReveal={reveal}
           onRate={rate}
         />
@@ -78,7 +61,7 @@ const ReviewScreen = ({navigation, route}) => {
       />
       <SwipeToRate enabled={revealed} onRate={rate}>
         <Flashcard
-          key={turn}
+          turn={turn}
           card={card}
           deck={deck}
           revealed={revealed}

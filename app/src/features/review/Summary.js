@@ -1,7 +1,14 @@
 import {planRound, soonest, toIso} from '@exam-prep/core';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {Button, Panel, Screen, Text, useNow} from '../../components';
+import {
+  Button,
+  Panel,
+  Screen,
+  Text,
+  useNow,
+  useSettled,
+} from '../../components';
 import {formatDue} from '../../services/format';
 import {useCollection} from '../../store/useCollection';
 import RatingTotals from './RatingTotals';
@@ -20,14 +27,10 @@ const outlookOf = (collection, deckId) => {
 };
 
 /** The end of a round, or what Review says when no card is ready. */
-const Summary = ({
-  title,
-  deckId,
-  review: {ratings, undo, startRound},
-  ready,
-}) => {
+const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const ready = useSettled(turn, ratings.length > 0 ? null : turn);
   const now = useNow(15_000);
   const {due, canGoOn, next} = useCollection(
     collection => outlookOf(collection, deckId),
@@ -44,7 +47,7 @@ const Summary = ({
 
   return (
     <Screen
-      title={title}
+      title={t('activity.review')}
       footer={
         <Button
           kind={canGoOn ? 'plain' : 'main'}

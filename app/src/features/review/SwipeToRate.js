@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Animated, StyleSheet} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -14,36 +14,41 @@ const SwipeToRate = ({enabled, onRate, children}) => {
   const forward = useDirection() === 'rtl' ? -1 : 1;
   const [drag] = useState(() => new Animated.Value(0));
   const [leaning, setLeaning] = useState(null);
-  const ratingAt = x =>
-    Math.abs(x) < DISTANCE ? null : x * forward > 0 ? 'good' : 'again';
 
-  const pan = Gesture.Pan()
-    .withTestId('swipe')
-    .runOnJS(true)
-    .enabled(enabled)
-    .activeOffsetX([-20, 20])
-    .failOffsetY([-20, 20])
-    .onUpdate(({translationX}) => {
-      drag.setValue(translationX);
-      setLeaning(ratingAt(translationX));
-    })
-    .onEnd(
-      ({translationX}, completed) =>
-        completed && ratingAt(translationX) && onRate(ratingAt(translationX)),
-    )
-    .onFinalize(() => {
-      drag.setValue(0);
-      setLeaning(null);
+  const pan = useMemo(() => {
+    const ratingAt = x =>
+      Math.abs(x) < DISTANCE ? null : x * forward > 0 ? 'good' : 'again';
+    return Gesture.Pan()
+      .withTestId('swipe')
+      .runOnJS(true)
+      .enabled(enabled)
+      .activeOffsetX([-20, 20])
+      .failOffsetY([-20, 20])
+      .onUpdate(({translationX}) => {
+        drag.setValue(translationX);
+        setLeaning(ratingAt(translationX));
+      })
+      .onEnd(
+        ({translationX}, completed) =>
+          completed && ratingAt(translationX) && onRate(ratingAt(translationX)),
+      )
+      .onFinalize(() => {
+        drag.setValue(0);
+        setLeaning(null);
+      });
+  }, [drag, enabled, forward, onRate]);
+  const style = useMemo(() => {
+    const rotate = drag.interpolate({
+      inputRange: [-DISTANCE, DISTANCE],
+      outputRange: ['-3deg', '3deg'],
     });
-  const rotate = drag.interpolate({
-    inputRange: [-DISTANCE, DISTANCE],
-    outputRange: ['-3deg', '3deg'],
-  });
+
+    return [styles.fill, {transform: [{translateX: drag}, {rotate}]}];
+  }, [drag]);
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Animated.View
-        style={[styles.fill, {transform: [{translateX: drag}, {rotate}]}]}>
+      <Animated.View style={style}>
         {children}
         {leaning && (
           <Animated.View style={styles.leaning}>

@@ -1,6 +1,7 @@
 import {planRound, restOfRound, stillPlanned, toIso} from '@exam-prep/core';
 import {actions} from '@exam-prep/core/sync';
 import {useLayoutEffect, useRef, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {
   commit,
   getCollection,
@@ -90,7 +91,7 @@ export const useReview = deckId => {
   };
 
   const undoFrom = state.ratings.length > 0 ? state : state.earlier;
-  const undo = () => {
+  const undo = useLatestCallback(() => {
     const last = undoFrom.ratings.at(-1);
     return step(actions.undo(last.changes), () =>
       advance(
@@ -99,7 +100,7 @@ export const useReview = deckId => {
         stillPlanned(getCollection(), deckId, last.card),
       ),
     );
-  };
+  });
 
   return {
     card,

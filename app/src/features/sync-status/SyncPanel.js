@@ -4,14 +4,13 @@ import {errorText} from '../../services/i18n';
 import {useCollectionStore} from '../../store/collection';
 import {syncNow, useSync} from '../../store/sync';
 import {showError} from '../../store/toast';
-import {useSyncStatus} from './useSyncStatus';
+import SyncStatus from './SyncStatus';
 
 const dismissRefused = () =>
   useCollectionStore.getState().device.dismissRefused().catch(showError);
 
 const SyncPanel = () => {
   const {t} = useTranslation();
-  const {isTrouble, ...status} = useSyncStatus();
   const syncing = useSync(state => state.syncing);
   const refused = useCollectionStore(state => state.refused);
   const nameOf = record =>
@@ -21,7 +20,7 @@ const SyncPanel = () => {
   return (
     <Panel>
       <Text variant="heading">{t('sync.title')}</Text>
-      <Notice {...status} />
+      <SyncStatus />
       {refused.length > 0 && (
         <Notice kind="warning" text={t('sync.refused')}>
           {refused.map((refusal, index) => (
