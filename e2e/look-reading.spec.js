@@ -24,6 +24,9 @@ testEveryLook(
     await tap('aiment');
     await expect(page.getByTestId('entry')).toBeInViewport();
     await expect(button(page, t('lookup.save'))).toBeInViewport({ratio: 1});
+    const leftOf = async name =>
+      (await page.getByRole('radio', {name, exact: true}).boundingBox()).x;
+    expect(await leftOf("m'")).toBeLessThan(await leftOf('aiment'));
     await look('verb');
     await page.getByTestId('tapped-form').scrollIntoViewIfNeeded();
     await look('conjugation');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {conjugationRows, tensesOf} from '#core/words';
-import {analyse, articlesOf, conjugate, headwordOf} from './index.js';
+import {conjugationRows, headwordOf, tensesOf} from '#core/words';
+import {articlesOf} from './french/nouns.js';
+import {analyse, conjugate} from './index.js';
 
 /** The likeliest reading of the word in [brackets]. */
 const readingIn = (marked, lang = 'fr') =>

@@ -7,9 +7,8 @@ import {
   judgeSentence,
   meaningKey,
 } from '#core/sentences';
-import {conjugationRows, wordKey} from '#core/words';
+import {conjugationRows, headwordOf, wordKey} from '#core/words';
 import {readContentFolder} from '../../content/files.js';
-import {headwordOf} from '../../lexicon/index.js';
 import {startServer} from '../../testing/server.js';
 import {checker} from '../../validation.js';
 import {GRAMMAR_RULES} from './guide.js';

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow, Row, Tag, Text} from '../../components';
+import {colors} from '../../config/theme';
 import {levelColor} from './levelColor';
 import {places} from './places';
 
@@ -21,14 +22,16 @@ const StoryRow = ({story, inset}) => {
         </Text>
       )}
       <Row>
-        {!inset && <Tag label={story.level} color={levelColor(story.level)} />}
+        {inset ? (
+          <Tag
+            label={t('read.episode', {n: story.episode})}
+            color={colors.cyan}
+          />
+        ) : (
+          <Tag label={story.level} color={levelColor(story.level)} />
+        )}
         <Text variant="small" tone="muted">
-          {[
-            inset && t('read.episode', {n: story.episode}),
-            t('read.minutes', {n: story.minutes}),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+          {t('read.minutes', {n: story.minutes})}
         </Text>
         {place && (
           <Text variant="small" tone={place.finished ? 'success' : 'link'}>

@@ -2,7 +2,7 @@ import {cardFieldProblem} from '@exam-prep/core';
 import {joinedWords, sentenceAround} from '@exam-prep/core/words';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Choice, Dialog, Field, Loading, Notice, Sheet} from '../../components';
+import {Dialog, Field, Loading, Notice, Sheet} from '../../components';
 import {errorText} from '../../services/i18n';
 import {useTextScale} from '../../store/settings';
 import DeckSelect from './DeckSelect';
@@ -12,6 +12,7 @@ import LanguagePair from './LanguagePair';
 import LookupFailure from './LookupFailure';
 import OtherReadings from './OtherReadings';
 import SaveButton from './SaveButton';
+import WordParts from './WordParts';
 import {useLookup} from './useLookup';
 import {useSaving} from './useSaving';
 import {rememberMeaningLang, useMeaningLang} from './meaningLang';
@@ -74,15 +75,10 @@ const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
       }>
       {!isLarge && languages}
       {parts.length > 1 && (
-        <Choice
-          hideLabel
-          label={t('lookup.parts')}
-          options={parts.map(part => ({
-            value: part.start,
-            label: part.text,
-            lang,
-          }))}
-          value={start}
+        <WordParts
+          parts={parts}
+          lang={lang}
+          start={start}
           onChange={setStart}
         />
       )}
