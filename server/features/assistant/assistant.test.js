@@ -8,6 +8,7 @@ import {mockProvider} from '../../testing/provider.js';
 import {pullAll} from '../../testing/records.js';
 import {startServer} from '../../testing/server.js';
 import {Assistant} from './Assistant.js';
+import {examplesOf} from './examples.js';
 import {GRAMMAR_POINTS} from './grammar.js';
 import {pronunciationsOf} from './pronunciation.js';
 
@@ -108,6 +109,26 @@ test('a task follows the estimate, and the learner’s words stay out of the ins
     provider.calls[0].body.messages[0].content,
     /Something to practise/,
   );
+});
+
+test('a story gives an example only for the whole word, and its shortest first', async () => {
+  const paragraphs = [
+    'Il pleut. Le vent du nord souffle fort.',
+    'Souvent, il vente.',
+    'Vent frais !',
+    'Il part aujourd’hui.',
+  ];
+  const content = {
+    published: kind => (kind === 'story' ? [{lang: 'fr', paragraphs}] : []),
+  };
+  const textsFor = async headword =>
+    (await examplesOf(content, 'fr', {headword})).map(({text}) => text);
+  assert.deepEqual(await textsFor('vent'), [
+    'Vent frais !',
+    'Le vent du nord souffle fort.',
+  ]);
+  assert.deepEqual(await textsFor("aujourd'hui"), [paragraphs[3]]);
+  assert.deepEqual(await textsFor('v.nt ([{*+?^$|\\-}])'), []);
 });
 
 test('English is transcribed with stress at the start of its syllable', () => {

@@ -1,40 +1,26 @@
-import {sentenceAround, wordKey, wordsOf} from '#core/words';
+import {sentenceAround} from '#core/words';
 import {sentenceKind} from '../sentences/kind.js';
 import {storyKind} from '../stories/kinds.js';
 
 const MOST = 2;
+const STORY_SENTENCES_COMPARED = 20;
 
-const spaced = (text, lang) =>
-  ` ${wordsOf(text, lang)
-    .map(word => wordKey(word.text))
-    .join(' ')} `;
+const startOfWord = headword =>
+  `(?<![\\p{L}-])${headword.replace(/[$(-+.?[-^{-}]/g, '\\$&').replace(/['’]/g, "['’]")}`;
 
-const sentencesOf = paragraph => {
-  const sentences = [];
-  for (let offset = 0; offset < paragraph.length;) {
-    const {sentence, at} = sentenceAround(paragraph, offset);
-    sentences.push(sentence);
-    offset += Math.max(1, sentence.length - at + 1);
+const shortStorySentences = (stories, headword) => {
+  const wholeWord = new RegExp(`${startOfWord(headword)}(?![\\p{L}'’-])`, 'iu');
+  const found = new Set();
+  for (const paragraph of stories.flatMap(story => story.paragraphs)) {
+    const at = paragraph.search(wholeWord);
+    if (at >= 0) {
+      found.add(sentenceAround(paragraph, at).sentence);
+    }
+    if (found.size === STORY_SENTENCES_COMPARED) {
+      break;
+    }
   }
-  return [...new Set(sentences)];
-};
-
-// By the store's own array, so that each is made again when an editor changes the stories.
-const indexes = new WeakMap();
-
-const storySentences = stories => {
-  if (!indexes.has(stories)) {
-    const sentences = stories.flatMap(({lang, paragraphs}) =>
-      paragraphs
-        .flatMap(sentencesOf)
-        .map(text => ({lang, text, words: spaced(text, lang)})),
-    );
-    indexes.set(
-      stories,
-      sentences.sort((a, b) => a.text.length - b.text.length),
-    );
-  }
-  return indexes.get(stories);
+  return [...found].sort((a, b) => a.length - b.length);
 };
 
 /** (content store, lang, lookup entry) → [{text, translation?}] from the sentences, WordNet and stories. */
@@ -43,10 +29,10 @@ export const examplesOf = async (
   lang,
   {headword, lemma, pos, definitions = []},
 ) => {
-  const words = spaced(headword, lang);
   const practice =
     lang === 'fr' ? await content.published(sentenceKind.name) : [];
-  const stories = storySentences(await content.published(storyKind.name));
+  const stories = await content.published(storyKind.name);
+  const anyForm = new RegExp(startOfWord(headword), 'iu');
   return [
     ...practice
       .filter(({tokens}) =>
@@ -55,15 +41,11 @@ export const examplesOf = async (
       .map(({fr, en}) => ({text: fr, translation: en})),
     // WordNet's example for a sense may use a synonym instead.
     ...definitions
-      .filter(
-        ({example}) =>
-          example && spaced(example, lang).includes(words.trimEnd()),
-      )
+      .filter(({example}) => example && anyForm.test(example))
       .map(({example}) => ({text: example})),
-    ...stories
-      .filter(
-        sentence => sentence.lang === lang && sentence.words.includes(words),
-      )
-      .map(({text}) => ({text})),
+    ...shortStorySentences(
+      stories.filter(story => story.lang === lang),
+      headword,
+    ).map(text => ({text})),
   ].slice(0, MOST);
 };

@@ -1,4 +1,5 @@
 import {searchKey} from '#core';
+import {once} from '../../lexicon/once.js';
 import {readRows, readVersions, revisionOf} from './queries.js';
 
 const textsOf = value =>
@@ -22,11 +23,11 @@ export class Listing {
   }
 
   async search({q, status, offset, limit}) {
-    const wanted = searchKey(q).split(' ');
+    const wanted = searchKey(q).split(' ').filter(Boolean);
     const found = (await this.#current()).filter(
       entry =>
         entry.status === status &&
-        wanted.every(word => entry.words.includes(word)),
+        wanted.every(word => entry.words().includes(word)),
     );
     return {
       total: found.length,
@@ -54,6 +55,6 @@ export class Listing {
     version,
     editedAt: starterHash ? '' : updatedAt,
     line: {id, ...this.brief(record)},
-    words: searchKey(textsOf(record).join(' ')),
+    words: once(() => searchKey(textsOf(record).join(' '))),
   });
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {parseCards} from '#core';
 import {partsOf} from '#core/exams';
 import {buildApp} from '../../app.js';
 import {readSettings} from '../../settings.js';
@@ -256,6 +257,31 @@ for (const {path, kind} of SHELVES) {
     );
   });
 }
+
+test('the cards that the importer takes from any text make a deck that can be published', () => {
+  const cell = fc.oneof(
+    {weight: 4, arbitrary: fc.string({unit: 'grapheme', minLength: 1})},
+    fc.constantFrom('', ' ', '"', 'pain', 'PAIN', '\0', '\ud800'),
+    fc.constantFrom(500, 501, 1001, 2001).map(count => '😀'.repeat(count)),
+  );
+  const row = fc.array(cell, {minLength: 1, maxLength: 3});
+  return fc.assert(
+    fc.asyncProperty(
+      fc.array(row, {minLength: 1, maxLength: 8}),
+      fc.constantFrom(...'\t,;'),
+      async (rows, separator) => {
+        const text = rows.map(cells => cells.join(separator)).join('\n');
+        const {cards} = parseCards(text);
+        const deck = {id: 'a', name: 'A', lang: 'en', targetLang: 'fr', cards};
+        assert.deepEqual(
+          await faultyFields('community-decks', deck),
+          cards.length > 0 ? [] : ['cards'],
+        );
+      },
+    ),
+    {seed: 8, numRuns: 200},
+  );
+});
 
 test('a series stays while it has episodes', async () => {
   const record = {id: 'saga', lang: 'fr', level: 'A1', title: 'Saga'};

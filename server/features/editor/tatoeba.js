@@ -24,13 +24,13 @@ const pairOf = line => {
     .split('\t', MOST_CELLS)
     .map(cell => unquoted(cell.trim()).trim())
     .filter(Boolean);
-  if (cells.length === 4 && isNumber(cells[0]) && isNumber(cells[2])) {
+  if (cells.length >= 4 && isNumber(cells[0]) && isNumber(cells[2])) {
     return {
       texts: [cells[1], cells[3]],
       credit: `CC-BY 2.0 (France) Attribution: tatoeba.org #${cells[0]} & #${cells[2]}`,
     };
   }
-  return cells.length === 3 && cells[2].includes('tatoeba.org')
+  return cells[2]?.includes('tatoeba.org')
     ? {texts: cells.slice(0, 2), credit: cells[2]}
     : null;
 };

@@ -62,6 +62,7 @@ test('a file that a spreadsheet or an old Mac saved gives the same pairs', async
     file(cell => `"${cell.replaceAll('"', '""')}"`),
     file(cell => ` ${cell.normalize('NFD')} `),
     file(String, '\r'),
+    file(String, '\ta note\n'),
     file(String, '\t\t\r\n\t\t\t\t\r\n\t'),
   ]) {
     assert.deepEqual((await send(text)).body, {added: 0, known: 2, skipped: 0});

@@ -1,31 +1,39 @@
-import {Suspense, lazy} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Loading, Screen} from '../../components';
+import {EmptyState, Remote, Screen} from '../../components';
 import {useSession} from '../../store/session';
 
-/** (name in screens.js) → that screen, whose code runs only once a member of staff opens it. */
+let loadedScreens;
+
+/**
+ * (name in screens.js) → that screen, whose code is fetched only once a member of staff opens it.
+ * Suspense is not used, since it holds its fallback on show for 300 ms.
+ */
 export const staffScreen = name => {
-  const Loaded = lazy(async () => ({
-    default: (await import('./screens'))[name],
-  }));
   const StaffScreen = props => {
     const {t} = useTranslation();
     const isStaff = useSession(state => state.user?.staff);
-    const standIn = (
+    const [{screens, error}, setCode] = useState({screens: loadedScreens});
+    useEffect(() => {
+      if (isStaff && !screens && !error) {
+        import('./screens').then(
+          loaded => setCode({screens: (loadedScreens = loaded)}),
+          () => setCode({error: {code: 'offline'}}),
+        );
+      }
+    }, [isStaff, screens, error]);
+
+    const Loaded = isStaff && screens?.[name];
+    return Loaded ? (
+      <Loaded {...props} />
+    ) : (
       <Screen title={t('editor.title')}>
         {isStaff ? (
-          <Loading />
+          <Remote state={{error, reload: () => setCode({})}} />
         ) : (
           <EmptyState icon="lock" title={t('errors.staff_only')} />
         )}
       </Screen>
-    );
-    return isStaff ? (
-      <Suspense fallback={standIn}>
-        <Loaded {...props} />
-      </Suspense>
-    ) : (
-      standIn
     );
   };
   return StaffScreen;
