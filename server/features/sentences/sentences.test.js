@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {gunzipSync} from 'node:zlib';
 import {UI_LANGUAGES} from '#core';
 import {
   SENTENCE_MODES,
@@ -27,6 +28,17 @@ test('160 different sentences are served, to learners alone, in sets that have s
   assert.equal(new Set(body.sentences.map(({fr}) => fr)).size, 160);
   assert.equal(body.sets.length, 16);
   assert.equal((await guest.get('/sentences')).status, 401);
+});
+
+test('the reply is the same when it is compressed', async () => {
+  const {rawPayload} = await app.inject({
+    url: '/sentences',
+    headers: {
+      authorization: `Bearer ${learner.token}`,
+      'accept-encoding': 'gzip, br',
+    },
+  });
+  assert.deepEqual(JSON.parse(gunzipSync(rawPayload)), body);
 });
 
 test('every starter sentence passes the checks that an editor’s must', async () => {

@@ -11,7 +11,10 @@ import {sentencesOf, useSentences} from './useSentences';
 const SentencePracticeScreen = ({navigation, route}) => {
   const {t, i18n} = useTranslation();
   const {setId, mode} = route.params ?? {};
-  const remote = useSentences();
+  const {routes} = navigation.getState();
+  const remote = useSentences({
+    reuse: routes.some(({name}) => name === 'Sentences'),
+  });
   const saved = place.use();
   // An answer is saved at once, but its sentence stays until the learner moves on.
   const [answered, setAnswered] = useState(null);
