@@ -88,8 +88,12 @@ for (const {name, settings} of LOOKS.slice(0, 2)) {
         rated += await study(day % 3 === 0 ? home : away, t, day);
         if (day % 6 === 1) {
           await away.context().setOffline(false);
-          await syncAndCount(home, t);
-          expect(await syncAndCount(away, t)).toBe(await syncAndCount(home, t));
+          await expect(async () => {
+            await syncAndCount(home, t);
+            expect(await syncAndCount(away, t)).toBe(
+              await syncAndCount(home, t),
+            );
+          }).toPass();
         }
       }
 

@@ -183,7 +183,8 @@ test('a card is mended in place, and swiped away', async ({page, learner}) => {
   await press(page, 'Edit card');
   await field(page, 'Back').fill('a loaf');
   await press(page, 'Save');
-  await expect(page.getByTestId('card-back')).toHaveText('a loaf');
+  await expect(text(page, 'a loaf', {exact: true})).toBeVisible();
+  await expect(button(page, 'Save')).toBeHidden();
 
   await page.mouse.move(300, 330);
   await page.mouse.down();
@@ -215,12 +216,32 @@ test('typing the word tells a missing accent from a wrong word, and the learner 
     ['eleve', 'Almost: check the accents'],
     ['collège 1', 'Not the same'],
   ]) {
+    await expect(field(page, 'Type the word')).toHaveValue('');
     await field(page, 'Type the word').pressSequentially(typed);
     await page.keyboard.press('Enter');
     await expect(text(page, verdict)).toBeVisible();
     await press(page, /^Good,/);
   }
   await ratingsOf(learner).toEqual(['good', 'good']);
+});
+
+test('a long answer is scrolled into view, and the next card starts at its top', async ({
+  page,
+  learner,
+}) => {
+  const long = 'un mot de plus, '.repeat(30);
+  await review(page, learner, [
+    [`1 ${long}`, 'first'],
+    [`2 ${long}`, 'second'],
+  ]);
+  const top = async () => (await front(page).boundingBox()).y;
+  const start = await top();
+  await press(page, 'Show answer');
+  await expect(page.getByTestId('card-back')).toBeInViewport();
+  expect(await top()).toBeLessThan(start);
+  await press(page, /^Good,/);
+  await expect(front(page)).toHaveText(/^2/);
+  expect(await top()).toBe(start);
 });
 
 for (const [uiLang, word, direction] of [

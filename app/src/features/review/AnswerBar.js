@@ -9,7 +9,8 @@ import RatingButtons from './RatingButtons';
 /** The four ratings keep their place while hidden, and Show answer covers exactly that space. */
 const AnswerBar = ({card, turn, revealed, onReveal, onRate}) => {
   const {t} = useTranslation();
-  const ready = useSettled(`${turn} ${revealed}`);
+  // Only a sitting's first card follows no button in this place.
+  const ready = useSettled(`${turn} ${revealed}`, '1 false');
   const rate = useLatestCallback(rating => revealed && ready && onRate(rating));
   // Hidden buttons are redrawn only once the next card has been painted.
   const drawn = useRef(null);

@@ -53,7 +53,7 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
     if (hidden > 0) {
       scrolled.current = true;
       scroller.current?.scrollTo({
-        y: Math.min(layout.y, hidden + space.lg),
+        y: Math.min(layout.y, hidden),
         animated: false,
       });
     }

@@ -26,6 +26,16 @@ const outlookOf = (collection, deckId) => {
   };
 };
 
+const headline = (due, rated, canGoOn) => {
+  if (due === 0) {
+    return 'allDone';
+  }
+  if (rated > 0) {
+    return 'roundDone';
+  }
+  return canGoOn ? 'ready' : 'waiting';
+};
+
 /** The end of a round, or what Review says when no card is ready. */
 const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
   const {t} = useTranslation();
@@ -49,42 +59,36 @@ const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
     <Screen
       title={t('activity.review')}
       footer={
-        <Button
-          kind={canGoOn ? 'plain' : 'main'}
-          label={t('common.done')}
-          {...press(navigation.goBack)}
-        />
+        <>
+          {due > 0 && (
+            <Button
+              kind={canGoOn ? 'main' : 'second'}
+              label={t(canGoOn ? 'review.nextRound' : 'review.now')}
+              {...press(() => startRound(!canGoOn))}
+            />
+          )}
+          <Button
+            kind={canGoOn ? 'plain' : 'main'}
+            label={t('common.done')}
+            {...press(navigation.goBack)}
+          />
+        </>
       }>
       <Panel main>
         <Text center variant="title">
-          {t(
-            due === 0
-              ? 'review.allDone'
-              : ratings.length > 0
-                ? 'review.roundDone'
-                : canGoOn
-                  ? 'review.ready'
-                  : 'review.waiting',
-          )}
+          {t(`review.${headline(due, ratings.length, canGoOn)}`)}
         </Text>
-        {ratings.length > 0 && (
-          <>
-            <Text center tone="muted">
-              {t('review.spent', {n: ratings.length, spent})}
-            </Text>
-            <RatingTotals ratings={ratings} />
-          </>
-        )}
         {due > 0 && <Text center>{t('review.stillDue', {n: due})}</Text>}
         {!canGoOn && next && (
           <Text center>{t('due.next', {when: formatDue(next.dueAt)})}</Text>
         )}
-        {due > 0 && (
-          <Button
-            kind={canGoOn ? 'main' : 'second'}
-            label={t(canGoOn ? 'review.nextRound' : 'review.now')}
-            {...press(() => startRound(!canGoOn))}
-          />
+        {ratings.length > 0 && (
+          <>
+            <RatingTotals ratings={ratings} />
+            <Text center tone="muted">
+              {t('review.spent', {n: ratings.length, spent})}
+            </Text>
+          </>
         )}
         {undo && (
           <Button
