@@ -5,7 +5,7 @@
  */
 export const recordSpeech = async (
   page,
-  {languages = ['en-CA', 'fr-CA'], networkLanguages = [], durationMs = 30} = {},
+  {languages = ['en-CA', 'fr-CA'], networkLanguages = []} = {},
 ) => {
   await page.addInitScript(
     options => {
@@ -43,7 +43,7 @@ export const recordSpeech = async (
           speaking = utterance;
           utterance.onstart?.({});
           if (text !== window.holdSpeechAt) {
-            timer = setTimeout(end, options.durationMs, 'onend');
+            timer = setTimeout(end, 30, 'onend');
           }
           failIfCutOff();
         },
@@ -52,7 +52,7 @@ export const recordSpeech = async (
       };
       Object.defineProperty(window, 'speechSynthesis', {value: synthesis});
     },
-    {languages, networkLanguages, durationMs},
+    {languages, networkLanguages},
   );
   return () => page.evaluate(() => window.spoken);
 };

@@ -144,15 +144,33 @@ test('over other apps, the card runs on the module’s clock and obeys its butto
   expect(screen.getByText('Floating card')).toBeOnTheScreen();
 });
 
-test('the Kotlin record names every field of the face', async () => {
+/** (Kotlin file, pattern) → what each match captures. */
+const namesIn = (file, pattern) => {
+  const path = `${__dirname}/../../../modules/floating-card/android/src/main/java/app/languageexamprep/floatingcard/${file}.kt`;
+  const matches = readFileSync(path, 'utf8').matchAll(pattern);
+  return [...matches].map(([, name]) => name);
+};
+
+test('the Kotlin module has the functions, events and fields that the app uses', async () => {
   installOverlay(true);
+  const addListener = jest.spyOn(mockOverlay, 'addListener');
   await openPlayer();
   await press('Floating card');
-  const kotlin = readFileSync(
-    require.resolve('../../../modules/floating-card/android/src/main/java/app/languageexamprep/floatingcard/CardFace.kt'),
-    'utf8',
+  await hear('fr-CA pain');
+  const [face] = mockOverlay.open.mock.lastCall;
+  expect(namesIn('CardFace', /@Field var (\w+)/g)).toEqual(Object.keys(face));
+  expect(namesIn('FloatingCardModule', /AsyncFunction\S*?"(\w+)"/g)).toEqual([
+    'open',
+    'update',
+    'close',
+    'openSetting',
+    'sleep',
+  ]);
+  expect(namesIn('FloatingCardModule', /sendEvent\("(\w+)"/g)).toEqual(
+    addListener.mock.calls.map(([name]) => name),
   );
-  expect(Object.keys(mockOverlay.open.mock.lastCall[0])).toEqual(
-    [...kotlin.matchAll(/@Field var (\w+)/g)].map(([, name]) => name),
-  );
+  // Android's Color.parseColor throws on CSS's other spellings.
+  for (const color of ['panel', 'text', 'muted', 'action', 'onAccent']) {
+    expect(face[color]).toMatch(/^#[0-9a-f]{6}$/i);
+  }
 });
