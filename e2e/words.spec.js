@@ -1,5 +1,6 @@
 import {chooseFile, savedFile} from './support/files.js';
 import {
+  THREE_WORDS,
   button,
   dueCount,
   expect,
@@ -13,6 +14,7 @@ import {
   text,
 } from './support/index.js';
 
+// A quote, a formula and a second script, which a file must carry unchanged.
 const WORDS = [
   ['le café', 'coffee', 'Un café, "serré".'],
   ['-ment', '=ly'],
@@ -163,6 +165,28 @@ test('a backup restores schedules and history once, and an edited one restores n
     intervalDays: 3.25,
   });
   await otherPage.close();
+});
+
+test('a backup asked for during a download holds all of it', async ({
+  page,
+  context,
+  learner,
+}) => {
+  await learner.addDeck(THREE_WORDS);
+  await signIn(page, learner);
+  await learner.addDeck(WORDS, {name: 'Later'});
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await context.route('**/changes?*', route =>
+    held.then(() => route.continue()),
+  );
+  const asked = page.waitForRequest('**/changes?*');
+  await page.goto(`${learner.url}/app/backup`);
+  await asked;
+  const saved = savedFile(page, 'Save a backup');
+  await expect(button(page, 'Save a backup')).toBeDisabled();
+  release();
+  expect(JSON.parse((await saved).buffer).data.decks).toHaveLength(2);
 });
 
 test('search finds cards across decks and within one, and leads to their history', async ({

@@ -1,12 +1,11 @@
 import {IMPORT_LIMITS, cardsToCsv} from '@exam-prep/core/import';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Panel, Text, useTask} from '../../components';
-import {saveTextFile} from '../../services/files';
+import {Button, Notice, Panel, Text} from '../../components';
 import {getCollection} from '../../store/collection';
 import {useCollection} from '../../store/useCollection';
 import {DeckSelect} from '../decks';
-import {fileName} from './fileName';
+import {useExport} from './useExport';
 
 const CsvPanel = () => {
   const {t} = useTranslation();
@@ -16,12 +15,8 @@ const CsvPanel = () => {
     collection => collection.cardCount(deck?.id),
     [deck],
   );
-  const save = useTask(() =>
-    saveTextFile(
-      fileName(deck?.name ?? 'exam prep cards', 'csv'),
-      'text/csv',
-      cardsToCsv(getCollection(), deck?.id),
-    ),
+  const save = useExport(deck?.name ?? 'exam prep cards', 'csv', () =>
+    cardsToCsv(getCollection(), deck?.id),
   );
   return (
     <Panel>

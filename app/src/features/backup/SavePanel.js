@@ -1,19 +1,14 @@
 import {writeBackup} from '@exam-prep/core/backup';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Panel, Text, useTask} from '../../components';
-import {saveTextFile} from '../../services/files';
+import {Button, Notice, Panel, Text} from '../../components';
 import {getCollection, readHistory} from '../../store/collection';
-import {fileName} from './fileName';
+import {useExport} from './useExport';
 
 const SavePanel = ({cardCount}) => {
   const {t} = useTranslation();
-  const save = useTask(async () => {
+  const save = useExport('exam prep backup', 'json', async () => {
     const history = await readHistory();
-    await saveTextFile(
-      fileName('exam prep backup', 'json'),
-      'application/json',
-      writeBackup(getCollection(), history, new Date()),
-    );
+    return writeBackup(getCollection(), history, new Date());
   });
   return (
     <Panel>
