@@ -1,21 +1,18 @@
 import {reviewsByCard} from '@exam-prep/core/backup';
-import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
   EmptyState,
   List,
-  Loading,
-  Notice,
   Panel,
+  Remote,
   Row,
   Screen,
   Tag,
-  useTask,
 } from '../../components';
 import {formatDue, formatNumber} from '../../services/format';
 import {readHistory} from '../../store/collection';
 import {useCollection} from '../../store/useCollection';
+import {useRemote} from '../../store/useRemote';
 import {GoneScreen} from '../deck-forms';
 import CardFace from './CardFace';
 import ReviewRow from './ReviewRow';
@@ -29,31 +26,20 @@ const CardHistoryScreen = ({route}) => {
     collection => collection.deck(card?.deckId),
     [card],
   );
-  const [reviews, setReviews] = useState(null);
-  const load = useTask(async () => {
-    const own = await readHistory(cardId);
-    setReviews(reviewsByCard(own).get(cardId) ?? []);
-  });
-  useEffect(() => {
-    load.run();
-    // eslint-disable-next-line react-hooks/exhaustive-deps
-  }, [cardId, card?.scheduleId]);
+  const history = useRemote(
+    `${cardId}/${card?.scheduleId}`,
+    () => readHistory(cardId),
+    {keep: false},
+  );
 
   if (!card) {
     return <GoneScreen />;
   }
-  const waiting = load.error ? (
-    <Notice error={load.error}>
-      <Button kind="plain" label={t('common.retry')} onPress={load.run} />
-    </Notice>
-  ) : (
-    <Loading />
-  );
   return (
     <Screen scroll={false} title={t('history.title')}>
       <List
         tabIndex={0}
-        data={reviews}
+        data={reviewsByCard(history.data ?? []).get(cardId)}
         renderItem={({item}) => <ReviewRow review={item} />}
         header={
           <Panel>
@@ -75,15 +61,15 @@ const CardHistoryScreen = ({route}) => {
           </Panel>
         }
         empty={
-          reviews ? (
-            <EmptyState
-              icon="clock"
-              title={t('history.empty')}
-              text={t('history.emptyText')}
-            />
-          ) : (
-            waiting
-          )
+          <Remote state={history}>
+            {() => (
+              <EmptyState
+                icon="clock"
+                title={t('history.empty')}
+                text={t('history.emptyText')}
+              />
+            )}
+          </Remote>
         }
       />
     </Screen>

@@ -1,34 +1,58 @@
 import {tallyReviews} from '@exam-prep/core/habits';
-import {useEffect, useRef} from 'react';
+import {useEffect, useState} from 'react';
+import {accountValue} from '../../store/accountValue';
 import {readHistory, useCollectionStore} from '../../store/collection';
 import {useSync} from '../../store/sync';
-import {useRemote} from '../../store/useRemote';
 
-let last = null;
+const stored = accountValue('tally', null);
 
 // The revision moves with every change of the cards, the account, the day or the time zone.
-const count = async () => {
-  const {revision} = useCollectionStore.getState();
-  if (last?.revision !== revision) {
-    last = {revision, tally: tallyReviews(await readHistory(), new Date())};
+let counted = {revision: null};
+
+const recount = () => {
+  const {device, revision} = useCollectionStore.getState();
+  const count = async () => {
+    const tally = tallyReviews(await readHistory(), new Date());
+    if (!device.closed) {
+      // A full disk should not hide what has just been counted.
+      await stored.set(tally).catch(() => {});
+    }
+  };
+  if (counted.revision !== revision) {
+    counted = {revision, done: count()};
+    counted.done.catch(() => (counted = {revision: null}));
   }
-  return last.tally;
+  return counted.done;
 };
 
-/** () → {data: reviews by day, error, reload}. The last tally shows while a long history is read. */
+// A long history is slow to read, so a new device counts it as soon as it has downloaded it.
+useSync.subscribe(async ({syncing, error}, before) => {
+  if (before.syncing && !syncing && !error) {
+    await stored.loaded();
+    if (stored.get() === null && useCollectionStore.getState().device) {
+      recount();
+    }
+  }
+});
+
+/** () → {data: reviews by day, error, reload}. The last tally shows while the history is read again. */
 export const useTally = () => {
-  const tally = useRemote('statistics', count);
+  const tally = stored.use() ?? {};
   const revision = useCollectionStore(state => state.revision);
   const syncing = useSync(state => state.syncing);
-  const counted = useRef(revision);
-  const {reload} = tally;
-
-  // A first download comes in many pages; count once, when it has ended.
+  const [outcome, setOutcome] = useState(null);
+  const reload = () =>
+    recount().then(
+      () => setOutcome({}),
+      error => setOutcome({error}),
+    );
+  // A sync comes in many pages, which are not counted one by one.
+  const settled = syncing ? null : revision;
   useEffect(() => {
-    if (!syncing && counted.current !== revision) {
-      counted.current = revision;
-      reload();
-    }
-  }, [revision, syncing, reload]);
-  return tally;
+    reload();
+  }, [settled]);
+
+  // "No reviews yet" must not show from an old tally.
+  const isShown = Object.keys(tally).length > 0 || (outcome && !outcome.error);
+  return {data: isShown ? tally : undefined, error: outcome?.error, reload};
 };
