@@ -1,6 +1,7 @@
 import {addCommunityDeck, copyOf} from '@exam-prep/core/community';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   Button,
   Notice,
@@ -10,6 +11,7 @@ import {
   Text,
   useTask,
 } from '../../components';
+import {colors, space} from '../../config/theme';
 import {commit, getCollection} from '../../store/collection';
 
 const MOST_SHOWN = 30;
@@ -42,8 +44,8 @@ const DeckPreview = ({deck, added, onClose}) => {
       {added && <Notice kind="success" text={t('community.alreadyAdded')} />}
       <Text tone="muted">{t('common.cards', {count: cards.length})}</Text>
       <Panel>
-        {cards.slice(0, MOST_SHOWN).map(({front, back}) => (
-          <Row key={front} spread>
+        {cards.slice(0, MOST_SHOWN).map(({front, back}, index) => (
+          <Row key={front} spread style={index > 0 && styles.ruled}>
             <Text variant="label" lang={targetLang}>
               {front}
             </Text>
@@ -61,5 +63,9 @@ const DeckPreview = ({deck, added, onClose}) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  ruled: {paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line},
+});
 
 export default DeckPreview;

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components';
 
-const FIRST = 5;
+const FIRST = 3;
 const MORE = 50;
 
 /** The first of `items`, each drawn by `children(item, index)`, with a button for more. */

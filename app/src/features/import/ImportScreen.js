@@ -61,12 +61,12 @@ const ImportScreen = ({navigation, route}) => {
       <SourcePanel draft={draft} />
       {draft.hasSource && (
         <>
-          {draft.table && <DestinationPanel destination={destination} />}
           <Preview
             draft={draft}
             preview={preview}
             languages={destination.deck ?? destination.fields}
           />
+          {draft.table && <DestinationPanel destination={destination} />}
         </>
       )}
       <LeaveGuard when={draft.pasted.trim() !== '' && !isLeaving} />

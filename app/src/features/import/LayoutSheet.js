@@ -19,7 +19,8 @@ const LayoutSheet = ({
     <Field
       label={t(`import.${name}`)}
       hint={t(`import.${name}Hint`)}
-      placeholder={placeholder}
+      // The mark keeps the backslash first in a right-to-left interface.
+      placeholder={placeholder && `\u200e${placeholder}`}
       maxLength={SEPARATOR_LENGTH}
       autoCapitalize="none"
       autoCorrect={false}

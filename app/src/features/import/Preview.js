@@ -27,6 +27,18 @@ const Preview = ({draft, preview: {cards, skipped}, languages}) => {
         {table?.rows.length === 0 && !draft.isStale && (
           <Notice kind="warning" text={t('import.noRows')} />
         )}
+        <FirstFew items={cards}>
+          {(card, index) => (
+            <Panel key={index} inset>
+              <CardFace
+                card={card}
+                deck={card.deck ?? languages}
+                note={card.deck?.name}
+                withExample
+              />
+            </Panel>
+          )}
+        </FirstFew>
         <Row>
           <Button
             grow
@@ -43,18 +55,6 @@ const Preview = ({draft, preview: {cards, skipped}, languages}) => {
             onPress={() => setAdjusting(true)}
           />
         </Row>
-        <FirstFew items={cards}>
-          {(card, index) => (
-            <Panel key={index} inset>
-              <CardFace
-                card={card}
-                deck={card.deck ?? languages}
-                note={card.deck?.name}
-                withExample
-              />
-            </Panel>
-          )}
-        </FirstFew>
       </Panel>
       {skipped.length > 0 && <SkippedRows skipped={skipped} />}
       {adjusting && (
