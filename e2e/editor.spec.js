@@ -176,6 +176,9 @@ test('a pasted list is not lost without a question, and cannot overfill a deck',
 
   await press(page, t('import.removeFile'));
   await field(page, 'Paste your words').fill(list[0]);
+  const asking = page.waitForEvent('dialog');
+  await page.close({runBeforeUnload: true});
+  await (await asking).dismiss();
   for (const leave of [() => press(page, 'Close'), () => page.goBack()]) {
     await leave();
     await press(page, 'Keep editing');

@@ -16,6 +16,7 @@ import {showToast} from '../../store/toast';
 import Fields from './Fields';
 import {FormContext} from './FormContext';
 import {KINDS} from './kinds';
+import {useCloseGuard} from './useCloseGuard';
 import {useRecord} from './useRecord';
 
 const RecordForm = ({kind, stored, choices}) => {
@@ -27,6 +28,8 @@ const RecordForm = ({kind, stored, choices}) => {
     leave(navigation.goBack);
   });
   const {record, problems, save, isChanged} = form;
+  const isUnsaved = isChanged && !isLeaving;
+  useCloseGuard(isUnsaved);
 
   const body = useRef(null);
   useEffect(() => {
@@ -90,7 +93,7 @@ const RecordForm = ({kind, stored, choices}) => {
           stored.status !== 'archived' &&
           saveAs('archived', t('editor.archive'), 'danger')}
       </View>
-      <LeaveGuard when={isChanged && !isLeaving} />
+      <LeaveGuard when={isUnsaved} />
     </Screen>
   );
 };
