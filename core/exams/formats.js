@@ -69,7 +69,7 @@ export const EXAMS = {
           task('experience', 30 + 60),
           task('scene', 30 + 60),
           task('predictions', 30 + 60, {samePictureAs: 3}),
-          task('persuade', 120 + 60),
+          task('persuade', 120 + 60, {isPictureText: true}),
           task('difficult', 60 + 60),
           task('opinion', 30 + 90),
           task('unusual', 30 + 60),

@@ -2,31 +2,33 @@ import {expect} from '@playwright/test';
 import {itemsOf} from '#core/exams';
 import {examSet} from '../../server/features/exams/kind.js';
 import {button, press} from './app.js';
+import {stringsFor} from './strings.js';
 
 export const ESSAY = 'Dear Sam, I goes to the library every Sunday.';
 
+const english = stringsFor('en');
 const bank = itemsOf(await examSet.starter());
 
 /** (item id) → the starter item, with its key. */
 export const bankItem = id => bank.find(item => item.id === id);
 
 /** Presses Start on a task's own screen, and gives the paper: {attempt, items, sets}. */
-export const pressStart = async (page, label = 'Start') => {
+export const pressStart = async (page, t = english) => {
   const started = page.waitForResponse(response =>
     response.url().endsWith('/attempts'),
   );
-  await press(page, label);
+  await press(page, t('exams.start.go'));
   const paper = await (await started).json();
   await expect(page).toHaveURL(/\/app\/exam\//, {timeout: 30_000});
   return paper;
 };
 
-/** (page, learner, {exam, skill?, part?}, Start's label?) → the paper, with the runner open. */
-export const openExam = async (page, learner, choice, label) => {
+/** (page, learner, {exam, skill?, part?}, the look's t?) → the paper, with the runner open. */
+export const openExam = async (page, learner, choice, t) => {
   await page.goto(
     `${learner.url}/app/exam-start?${new URLSearchParams(choice)}`,
   );
-  return pressStart(page, label);
+  return pressStart(page, t);
 };
 
 /** Chooses an option of the page's nth question. */
@@ -53,10 +55,11 @@ const storedTakes = page =>
   });
 
 /** Records until the device has stored some sound, and leaves the take running. */
-export const speakBriefly = async page => {
-  await button(page, 'Start speaking').waitFor();
+export const speakBriefly = async (page, t = english) => {
+  const start = button(page, t('exams.speaking.start'));
+  await start.waitFor();
   const before = await storedTakes(page);
-  await press(page, 'Start speaking');
+  await start.click();
   await expect.poll(() => storedTakes(page)).toBeGreaterThan(before);
 };
 

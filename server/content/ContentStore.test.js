@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {storeRows} from '../features/editor/queries.js';
 import {startServer} from '../testing/server.js';
 import {ContentStore} from './ContentStore.js';
 
@@ -11,7 +10,16 @@ const starting = texts => ({
 
 const edit = (db, record, status = 'published') =>
   new ContentStore(db).change('note', trx =>
-    storeRows(trx, 'note', [{record, status, version: 2}]),
+    trx
+      .updateTable('content')
+      .set({
+        data: JSON.stringify(record),
+        status,
+        version: 2,
+        starterHash: null,
+      })
+      .where('id', '=', record.id)
+      .execute(),
   );
 
 test("an upgrade brings new starter content and leaves editors' records alone", async () => {

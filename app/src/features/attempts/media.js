@@ -2,6 +2,7 @@ import {recordingPath} from '../../services/api/exams';
 import {connection, serverLink} from '../../services/api/request';
 import {attemptFiles} from '../../services/attemptFiles';
 import {storage} from '../../services/storage';
+import {useSession} from '../../store/session';
 import {SITTING_KEY} from './sittings';
 
 const AT_ONCE = 6;
@@ -65,3 +66,11 @@ export const pruneMedia = async () => {
     id => id === startingId || keys.some(key => key.endsWith(SITTING_KEY + id)),
   );
 };
+
+// A deleted account's recordings are gone by the next start or sign-in.
+useSession.subscribe(({status}, before) => {
+  if (status !== before.status && status !== 'loading') {
+    startingId = null;
+    pruneMedia().catch(() => {});
+  }
+});

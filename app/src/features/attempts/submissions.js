@@ -3,7 +3,6 @@ import * as api from '../../services/api/exams';
 import {attemptFiles} from '../../services/attemptFiles';
 import {inTurn} from '../../services/inTurn';
 import {refreshProfile} from '../../store/profile';
-import {useSession} from '../../store/session';
 import {addSyncTask, syncSoon} from '../../store/sync';
 import {answerName, pruneMedia} from './media';
 import {
@@ -102,12 +101,5 @@ addSyncTask(async () => {
 useSittings.subscribe(({byId}, before) => {
   if (submittedIn(byId).length > submittedIn(before.byId).length) {
     sendSubmitted().catch(syncSoon);
-  }
-});
-
-// A deleted account's recordings are gone by the next start or sign-in.
-useSession.subscribe(({status}, before) => {
-  if (status !== before.status && status !== 'loading') {
-    pruneMedia().catch(() => {});
   }
 });

@@ -1,3 +1,4 @@
+import {partsOf} from '@exam-prep/core/exams';
 import {Fragment, memo} from 'react';
 import {Panel} from '../../components';
 import {useTextScale} from '../../store/settings';
@@ -8,12 +9,12 @@ import Translation from './Translation';
 const paragraphsOf = text => (text ? text.split('\n\n') : []);
 
 /** A set's picture and passage. */
-const Material = ({
-  set: {skill, picture, passage, passageTranslation},
-  inset,
-}) => {
-  // A diagram's print does not grow with the text.
-  const isSpelledOut = useTextScale() >= 1.5 && skill === 'reading';
+const Material = ({set, inset}) => {
+  const {skill, picture, passage, passageTranslation} = set;
+  // The print in a picture does not grow with the text. A scene's description would be the answer.
+  const isSpelledOut =
+    useTextScale() >= 1.5 &&
+    (skill === 'reading' || partsOf(set)[0].isPictureText);
   if (!picture && !passage) {
     return null;
   }

@@ -2,13 +2,13 @@ import {Panel} from '../../components';
 import Material from './Material';
 import Prompt from './Prompt';
 
-/** What a Writing or Speaking task sets out. */
+/** What a Writing or Speaking task sets out. The prompt comes first, since a picture fills a phone. */
 const Task = ({page: {set, items}, inset}) => (
   <>
-    <Material set={set} inset={inset} />
     <Panel inset={inset}>
       <Prompt item={items[0]} />
     </Panel>
+    <Material set={set} inset={inset} />
   </>
 );
 

@@ -42,6 +42,7 @@ const UnfinishedRows = ({canDiscard}) => {
                 t(`examName.${choice.exam}`),
                 choiceName(choice),
               ])}
+              end={canDiscard ? null : undefined}
               style={styles.row}
               onPress={() =>
                 navigation.navigate(isOpen ? 'ExamRunner' : 'ExamResults', {
