@@ -98,7 +98,7 @@ test('with no provider, the suggestions work from the app’s own data', async (
   await page.keyboard.type('aiment');
   await page.keyboard.press('Enter');
   await expect(text(page, 'aimer', {exact: true})).toBeVisible();
-  await press(page, /^Save (word|to deck)$/);
+  await press(page, 'Save word');
   await expect
     .poll(async () => (await learner.pull()).cards)
     .toMatchObject([{front: 'aimer'}]);
@@ -178,7 +178,7 @@ test('with a provider, the learner’s own words choose the skill', async ({
   ai.answerWith(choice('explain', {subject: 'bail'}), wordReply());
   await say(page, 'What does bail mean?');
   await expect(text(page, '/baj/')).toBeVisible();
-  await press(page, /^Save (word|to deck)$/);
+  await press(page, 'Save word');
   await expect
     .poll(async () => (await learner.pull()).cards)
     .toMatchObject([{front: 'bail', back: 'lease'}]);

@@ -8,7 +8,7 @@ test('after consent, a word is explained and saved, and a deck is built and open
   await press('Explain a word or phrase');
   await type('Message', 'aiment');
   await press('Send');
-  await press(/^Save (word|to deck)$/);
+  await press('Save word');
   await screen.findByText(/^Saved to/);
 
   await press('Suggestions');

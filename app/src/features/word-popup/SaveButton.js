@@ -4,7 +4,7 @@ import {Button, Notice} from '../../components';
 import {space} from '../../config/theme';
 
 /** Save to deck, under its outcome and any `children`. */
-const SaveButton = ({saving, children}) => {
+const SaveButton = ({label, saving, children}) => {
   const {t} = useTranslation();
   const {deckName, canSave, save, isSaved, error} = saving;
   return (
@@ -19,7 +19,7 @@ const SaveButton = ({saving, children}) => {
       {children}
       <Button
         icon="plus"
-        label={t('lookup.save')}
+        label={label ?? t('lookup.save')}
         disabled={!canSave}
         onPress={save}
       />

@@ -2,11 +2,11 @@ import DeckSelect from './DeckSelect';
 import SaveButton from './SaveButton';
 import {useSaving} from './useSaving';
 
-/** Saves a card in one tap, to a deck that can be changed first. Its props are those of `useSaving`. */
-const SaveToDeck = props => {
+/** Saves a card in one tap, to a deck that can be changed first. Its other props are those of `useSaving`. */
+const SaveToDeck = ({label, ...props}) => {
   const saving = useSaving(props);
   return (
-    <SaveButton saving={saving}>
+    <SaveButton label={label} saving={saving}>
       <DeckSelect hideLabel saving={saving} />
     </SaveButton>
   );
