@@ -2,7 +2,7 @@ import diff from 'fast-diff';
 import {frontKey, searchKey} from '../text.js';
 
 /** (text) → it without case, final punctuation or differences between kinds of space. */
-export const answerKey = text =>
+const answerKey = text =>
   frontKey(text)
     .replace(/[\s.!?…؟。]+$/, '')
     .replace(/ ?([,;:!?]) ?/g, '$1 ');

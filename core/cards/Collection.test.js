@@ -166,6 +166,7 @@ test('text past a limit, or empty, is refused with its reason', () => {
   const {act, deckId} = start([]);
   for (const [text, code] of [
     [{front: ' ', back: 'x'}, 'front_empty'],
+    [{front: 'x', back: '\u200b \u200f'}, 'back_empty'],
     [{front: 'x'.repeat(501), back: 'x'}, 'front_long'],
     [{front: 'x', back: 'x'.repeat(2001)}, 'back_long'],
     [{front: 'x', back: 'x', example: 'x'.repeat(1001)}, 'example_long'],

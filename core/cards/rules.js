@@ -11,10 +11,11 @@ export const LIMITS = {
 
 // PostgreSQL cannot store NUL, and half a surrogate pair is not text.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const VISIBLE = /[^\s\p{Cf}]/u;
 
 const textProblem = (field, text, limit, required) => {
   const trimmed = text?.trim() ?? '';
-  if (required && !trimmed) {
+  if (required && !VISIBLE.test(trimmed)) {
     return `${field}_empty`;
   }
   if (trimmed.length > limit && [...trimmed].length > limit) {
