@@ -175,6 +175,19 @@ test('a repeated front is refused, and typed text is not lost without a question
   await expect(dueCount(page)).toHaveText('1');
 });
 
+test('closing the tab on a half-typed card asks first', async ({
+  page,
+  learner,
+}) => {
+  const {deck} = await learner.addDeck([]);
+  await signIn(page, learner, `card-form?deckId=${deck.id}`);
+  await field(page, 'Front').pressSequentially('pain');
+  const asked = page.waitForEvent('dialog');
+  await page.close({runBeforeUnload: true});
+  await (await asked).dismiss();
+  await expect(field(page, 'Front')).toHaveValue('pain');
+});
+
 test('a card is moved and deleted, a deck renamed and deleted, and deleting is undone', async ({
   page,
   learner,

@@ -6,7 +6,7 @@ const isTimeStamp = value =>
   Date.parse(value) >= 0 &&
   Date.parse(value) < Date.UTC(9000, 0);
 
-const options = {
+export const ajvOptions = {
   useDefaults: true,
   removeAdditional: true,
   allowUnionTypes: true,
@@ -18,9 +18,9 @@ const options = {
   },
 };
 
-const forJson = new Ajv(options);
+const forJson = new Ajv(ajvOptions);
 // A URL holds only text, so there alone "3" may stand for 3.
-const forUrl = new Ajv({...options, coerceTypes: true});
+const forUrl = new Ajv({...ajvOptions, coerceTypes: true});
 
 export const compileRouteSchema = ({schema, httpPart}) =>
   (httpPart === 'body' ? forJson : forUrl).compile(schema);

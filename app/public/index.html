@@ -25,6 +25,9 @@
         outline: 2px solid light-dark(#0a66a8, #7cd0ff);
         outline-offset: -1px;
       }
+      [aria-hidden='true']:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

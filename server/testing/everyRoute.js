@@ -35,7 +35,7 @@ export const listRoutes = async api => {
 };
 
 /** (schema, (property name, parent's name) → a value or undefined) → a value that fits. */
-export const exampleOf = (schema, known, name, parent) => {
+const exampleOf = (schema, known, name, parent) => {
   const value = known(name, parent);
   if (value !== undefined) {
     return value;

@@ -3,7 +3,7 @@ import {DeviceCollection} from '../../app/src/services/collection/DeviceCollecti
 import {scopedStorage} from '../../app/src/services/scopedStorage.js';
 import {Disk, Killed} from './Disk.js';
 
-export const requestError = (code, status) =>
+const requestError = (code, status) =>
   Object.assign(new Error(code), {code, status});
 
 export const offline = () => requestError('offline');

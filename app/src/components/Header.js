@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.button,
-    paddingHorizontal: space.xs,
+    padding: space.xs,
   },
   indented: {paddingStart: space.lg},
   title: {flex: 1, marginEnd: space.sm},

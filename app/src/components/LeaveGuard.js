@@ -1,14 +1,14 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import Dialog from './Dialog';
+import {useEffect, useState} from 'react';
+import {askBeforeClosing} from '../services/page';
+import DiscardDialog from './DiscardDialog';
 
 /** Asks before the screen is left, while `when` holds. By default it speaks of unsaved text. */
 const LeaveGuard = ({when, ...words}) => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
   usePreventRemove(when, ({data}) => setLeaving(data.action));
+  useEffect(() => (when ? askBeforeClosing() : undefined), [when]);
 
   const leave = () => {
     setLeaving(null);
@@ -16,11 +16,7 @@ const LeaveGuard = ({when, ...words}) => {
   };
   return (
     leaving && (
-      <Dialog
-        danger
-        title={t('common.discardTitle')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
+      <DiscardDialog
         onConfirm={leave}
         onCancel={() => setLeaving(null)}
         {...words}

@@ -79,7 +79,7 @@ const Sheet = ({title, titleLang, onClose, footer, tall, children}) => {
 const styles = StyleSheet.create({
   scrim: {backgroundColor: colors.scrim},
   fill: {flex: 1},
-  outside: {flexGrow: 1, outlineWidth: 0},
+  outside: {flexGrow: 1},
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -60,6 +60,17 @@ test('every key that the code names exists', () => {
   expect(named.filter(key => !keys.has(key))).toEqual([]);
 });
 
+test('every key is named by the code, whole or by a prefix that it completes', () => {
+  const named = new Set(matchesIn('..', /['`]([a-z]\w*\.[\w.]+)['`]/g));
+  const prefixes = matchesIn('..', /`([a-z]\w*\.[\w.]*)\${/g);
+  expect(
+    [...keys].filter(
+      key =>
+        !named.has(key) && !prefixes.some(prefix => key.startsWith(prefix)),
+    ),
+  ).toEqual([]);
+});
+
 test("every one of the server's error codes has a message", () => {
   const codes = matchesIn(
     '../../../server',

@@ -4,3 +4,6 @@
 export const setPageLanguage = () => {};
 
 export const keepPageOffline = () => {};
+
+/** () → stop(). Until then, closing or reloading the page asks first. */
+export const askBeforeClosing = () => () => {};

@@ -6,3 +6,9 @@ export const keepPageOffline = () => {
     navigator.serviceWorker?.register('/sw.js').catch(() => {});
   }
 };
+
+export const askBeforeClosing = () => {
+  const ask = event => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+};

@@ -25,7 +25,7 @@ export const settingFields = {
   pushToken: nullable(text(500)),
 };
 
-export const user = object({
+const user = object({
   id: uuid,
   email: nullable(string),
   ...settingFields,

@@ -1,5 +1,5 @@
 // The app shows its own translation of each code.
-export const NOTICES = {
+const NOTICES = {
   chat_needs_provider:
     'Free chat needs an AI provider, and this server has none.',
   correction_needs_provider:

@@ -1,18 +1,11 @@
 import Ajv from 'ajv';
 import {ApiError} from '../../errors.js';
-import {checker} from '../../validation.js';
+import {ajvOptions} from '../../validation.js';
 
 // Every fault is collected, so a record far larger than any kind allows is turned away first.
 const MOST_VALUES = 20_000;
 
-const textFault = checker({type: 'string', format: 'text'});
-
-const ajv = new Ajv({
-  allErrors: true,
-  useDefaults: true,
-  removeAdditional: true,
-  formats: {text: value => !textFault(value)},
-});
+const ajv = new Ajv({...ajvOptions, allErrors: true});
 
 const MESSAGES = {
   required: () => 'Fill this in.',

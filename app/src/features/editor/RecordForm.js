@@ -16,7 +16,6 @@ import {showToast} from '../../store/toast';
 import Fields from './Fields';
 import {FormContext} from './FormContext';
 import {KINDS} from './kinds';
-import {useCloseGuard} from './useCloseGuard';
 import {useRecord} from './useRecord';
 
 const RecordForm = ({kind, stored, choices}) => {
@@ -29,7 +28,6 @@ const RecordForm = ({kind, stored, choices}) => {
   });
   const {record, problems, save, isChanged} = form;
   const isUnsaved = isChanged && !isLeaving;
-  useCloseGuard(isUnsaved);
 
   const body = useRef(null);
   useEffect(() => {

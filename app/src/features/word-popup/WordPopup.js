@@ -2,7 +2,7 @@ import {cardFieldProblem} from '@exam-prep/core';
 import {joinedWords, sentenceAround} from '@exam-prep/core/words';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog, Field, Loading, Notice, Sheet} from '../../components';
+import {DiscardDialog, Field, Loading, Notice, Sheet} from '../../components';
 import {errorText} from '../../services/i18n';
 import {useTextScale} from '../../store/settings';
 import DeckSelect from './DeckSelect';
@@ -112,14 +112,7 @@ const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
         onPick={index => setPicked({start, index})}
       />
       {closing && (
-        <Dialog
-          danger
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={onClose}
-          onCancel={() => setClosing(false)}
-        />
+        <DiscardDialog onConfirm={onClose} onCancel={() => setClosing(false)} />
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import {frontKey} from '@exam-prep/core';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Dialog, Notice, Sheet} from '../../../components';
+import {DiscardDialog, Notice, Sheet} from '../../../components';
 import {CardImporter} from '../../import';
 import {useForm} from '../FormContext';
 
@@ -55,14 +55,7 @@ const CardImportSheet = ({
         />
       </div>
       {isAsking && (
-        <Dialog
-          danger
-          title={t('common.discardTitle')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={onClose}
-          onCancel={() => setAsking(false)}
-        />
+        <DiscardDialog onConfirm={onClose} onCancel={() => setAsking(false)} />
       )}
     </Sheet>
   );
