@@ -137,6 +137,7 @@ test('a denied microphone gets the settings prompt, and the task can be skipped'
   await expect(text(page, /site settings/)).toBeVisible();
   await press(page, 'Skip this task');
   await expect(text(page, 'Skipped. It used no AI scoring.')).toBeVisible();
+  await expect(text(page, 'No answer')).toBeVisible();
 });
 
 test('a recording made offline survives a restart, is sent later and is scored', async ({

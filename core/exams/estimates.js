@@ -2,7 +2,7 @@ import {DAY_MS} from '../time.js';
 import {EXAMS, SKILLS, isObjective, sumOf} from './formats.js';
 import {levelOf} from './levels.js';
 
-export const QUESTIONS_FOR_LEVEL = 20;
+const QUESTIONS_FOR_LEVEL = 20;
 const RECENT_MS = 90 * DAY_MS;
 
 // Parts rise in difficulty, so a range takes one from the first half and one from the last third.

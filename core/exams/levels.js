@@ -42,10 +42,6 @@ export const bottomLevel = exam =>
 export const levelOf = (exam, skill, score) =>
   TOP_LEVEL - LOWEST_SCORES[exam][skill].filter(low => score < low).length;
 
-/** (CLB or NCLC level) → roughly the same on the A1–C2 scale. */
-export const difficultyOfLevel = level =>
-  DIFFICULTY_FROM.find(([lowest]) => level >= lowest)[1];
-
 const DIFFICULTY_FROM = [
   [9, 'C1'],
   [7, 'B2'],
@@ -53,3 +49,7 @@ const DIFFICULTY_FROM = [
   [4, 'A2'],
   [0, 'A1'],
 ];
+
+/** (CLB or NCLC level) → roughly the same on the A1–C2 scale. */
+export const difficultyOfLevel = level =>
+  DIFFICULTY_FROM.find(([lowest]) => level >= lowest)[1];

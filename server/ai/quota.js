@@ -1,4 +1,4 @@
-export const currentMonth = () => new Date().toISOString().slice(0, 7);
+const currentMonth = () => new Date().toISOString().slice(0, 7);
 
 /** (app, userId) → {month, used, limit} */
 export const readQuota = async ({db, settings}, userId) => {

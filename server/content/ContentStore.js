@@ -1,14 +1,10 @@
-import {sql} from 'kysely';
 import {upsertRows} from '../db/upsert.js';
 import {sha256} from '../hash.js';
 
 const MOST_READ_BY_ID = 1000;
 
 // The version alone would not do: it starts again for a record that is withdrawn and added back.
-const STAMP =
-  sql`version || ' ' || ${sql.ref('updatedAt')} || ' ' || octet_length(data)`.as(
-    'stamp',
-  );
+const stampOf = ({version, updatedAt}) => `${version} ${updatedAt}`;
 
 /**
  * Stories, sentences, exam sets and community decks, each a JSON record of a kind.
@@ -115,13 +111,13 @@ export class ContentStore {
   async #readChanges(kind, known) {
     const stamps = this.db
       .selectFrom('content')
-      .select(['id', STAMP])
+      .select(['id', 'version', 'updatedAt'])
       .where('kind', '=', kind)
       .where('status', '=', 'published');
     const entries = new Map();
     const changed = [];
-    for (const {id, stamp} of await stamps.execute()) {
-      if (known.get(id)?.stamp === stamp) {
+    for (const {id, ...row} of await stamps.execute()) {
+      if (known.get(id)?.stamp === stampOf(row)) {
         entries.set(id, known.get(id));
       } else {
         changed.push(id);
@@ -134,8 +130,8 @@ export class ContentStore {
           query.where('id', 'in', changed),
         )
         .execute();
-      for (const {id, stamp, data} of rows) {
-        entries.set(id, {stamp, record: JSON.parse(data)});
+      for (const {id, data, ...row} of rows) {
+        entries.set(id, {stamp: stampOf(row), record: JSON.parse(data)});
       }
     }
     return entries;

@@ -14,14 +14,26 @@ export const up = async db => {
     .addColumn('results', 'text', required)
     .addColumn('answers', 'text', required)
     .addColumn('lostRecordings', 'text', required)
-    // The attempt's own copy of its sets. It is large, so it comes last and lists leave it unread.
-    .addColumn('sets', 'text', required)
     .addPrimaryKeyConstraint('attemptsKey', ['userId', 'id'])
     .execute();
   await db.schema
     .createIndex('attemptsByTime')
     .on('attempts')
     .columns(['userId', 'exam', 'submittedAt'])
+    .execute();
+
+  // An attempt's own copy of its sets. Apart, since SQLite writes a whole row again at each change.
+  await userTable(db, 'attemptPapers')
+    .addColumn('id', 'text', required)
+    .addColumn('sets', 'text', required)
+    .addPrimaryKeyConstraint('attemptPapersKey', ['userId', 'id'])
+    .execute();
+
+  // Finds what has changed in a large bank without reading its records.
+  await db.schema
+    .createIndex('contentVersions')
+    .on('content')
+    .columns(['kind', 'status', 'id', 'version', 'updatedAt'])
     .execute();
 
   await userTable(db, 'seenExamSets')

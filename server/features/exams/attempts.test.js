@@ -212,7 +212,12 @@ test("another learner's attempt is not found, and all of it goes with its accoun
   );
 
   await owner.delete('/account');
-  for (const table of ['attempts', 'answerRecordings', 'seenExamSets']) {
+  for (const table of [
+    'attempts',
+    'attemptPapers',
+    'answerRecordings',
+    'seenExamSets',
+  ]) {
     const rows = app.db
       .selectFrom(table)
       .select('userId')

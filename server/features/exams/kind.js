@@ -1,5 +1,3 @@
-import {existsSync} from 'node:fs';
-import {join} from 'node:path';
 import {
   DIFFICULTIES,
   EXAM_NAMES,
@@ -7,7 +5,7 @@ import {
   isObjective,
   partsOf,
 } from '#core/exams';
-import {CONTENT_DIR, readContentFolder} from '../../content/files.js';
+import {readContentFolder} from '../../content/files.js';
 import {
   boolean,
   integer,
@@ -177,10 +175,10 @@ export const examSet = {
     setChecks(set)
       .filter(([fails]) => fails)
       .map(([, field, message]) => ({field, message})),
-  starter: async () => {
-    const folders = EXAM_NAMES.map(exam => `exams/${exam}`).filter(folder =>
-      existsSync(join(CONTENT_DIR, folder)),
-    );
-    return (await Promise.all(folders.map(readContentFolder))).flat();
-  },
+  starter: async () =>
+    (
+      await Promise.all(
+        EXAM_NAMES.map(exam => readContentFolder(`exams/${exam}`)),
+      )
+    ).flat(),
 };

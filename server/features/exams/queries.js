@@ -31,6 +31,13 @@ export const findAttempt = async (db, key) => {
   const row = await db
     .selectFrom('attempts')
     .selectAll()
+    .select(
+      db
+        .selectFrom('attemptPapers')
+        .select('sets')
+        .where(isAttempt(key))
+        .as('sets'),
+    )
     .where(isAttempt(key))
     .executeTakeFirst();
   if (!row) {
@@ -61,7 +68,7 @@ export const requireAttempt = async (db, key) => {
 /** Stores an attempt and marks its sets as seen. Does nothing if its id is already there. */
 export const insertAttempt = (db, {sets, learningMode, ...fields}) =>
   db.transaction().execute(async trx => {
-    const {userId} = fields;
+    const {userId, id} = fields;
     const startedAt = new Date().toISOString();
     const inserted = await trx
       .insertInto('attempts')
@@ -73,12 +80,15 @@ export const insertAttempt = (db, {sets, learningMode, ...fields}) =>
         results: '{}',
         answers: '{}',
         lostRecordings: '{}',
-        sets: JSON.stringify(sets),
       })
       .onConflict(conflict => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
     if (inserted) {
+      await trx
+        .insertInto('attemptPapers')
+        .values({userId, id, sets: JSON.stringify(sets)})
+        .execute();
       const seen = sets.map(set => ({
         userId,
         setId: set.id,
@@ -129,7 +139,7 @@ export const readSeen = async (db, userId) => {
   return new Map(rows.map(row => [row.setId, row.seenAt]));
 };
 
-/** The latest submitted attempts without their sets, oldest first; for a `skill`, its timed ones. */
+/** The latest submitted attempts, oldest first; for a `skill`, its timed ones. */
 export const readSubmitted = async (db, {userId, exam, skill}, limit) => {
   const rows = await db
     .selectFrom('attempts')

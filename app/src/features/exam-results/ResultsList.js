@@ -28,7 +28,7 @@ const ResultsList = ({data: {attempt, items, sets, feedback}, reload}) => {
   );
   const header = (
     <>
-      <ScorePanel attempt={attempt} />
+      <ScorePanel attempt={attempt} items={items} />
       {items
         .filter(item => !isObjective(item.skill))
         .map(item => (

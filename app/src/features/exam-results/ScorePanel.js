@@ -1,4 +1,9 @@
-import {attemptLevel, isObjective, overallScore} from '@exam-prep/core/exams';
+import {
+  answeredTasks,
+  attemptLevel,
+  isObjective,
+  overallScore,
+} from '@exam-prep/core/exams';
 import {useTranslation} from 'react-i18next';
 import {Panel, Row, Tag, Text} from '../../components';
 import {skillColors} from '../../config/theme';
@@ -12,12 +17,14 @@ import {
 } from '../attempts';
 import LevelSummary from './LevelSummary';
 
-const ScorePanel = ({attempt}) => {
+const ScorePanel = ({attempt, items}) => {
   const {t} = useTranslation();
   const {exam, results, learningMode} = attempt;
   const {share, band} = overallScore(results);
   const isOneSkill = attempt.kind !== 'full';
 
+  const answered = answeredTasks(items, attempt).map(({skill}) => skill);
+  const isBlank = skill => !isObjective(skill) && !answered.includes(skill);
   const skillText = (skill, result) =>
     listText([
       (isObjective(skill) || !isOneSkill) && scoreText(exam, skill, result),
@@ -57,7 +64,11 @@ const ScorePanel = ({attempt}) => {
       {Object.entries(results).map(([skill, result]) => (
         <Row spread key={skill}>
           <Tag label={t(`exams.skills.${skill}`)} color={skillColors[skill]} />
-          <Text variant="label">{skillText(skill, result)}</Text>
+          <Text variant="label">
+            {isBlank(skill)
+              ? t('exams.results.noAnswer')
+              : skillText(skill, result)}
+          </Text>
         </Row>
       ))}
     </Panel>
