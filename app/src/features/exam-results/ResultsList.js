@@ -1,7 +1,9 @@
 import {EXAMS, isObjective} from '@exam-prep/core/exams';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {List, Notice, Text} from '../../components';
+import {space} from '../../config/theme';
 import {useSettings} from '../../store/settings';
 import {useAiStatus} from '../ai-consent';
 import {PaperContext} from '../exam-runner';
@@ -26,26 +28,36 @@ const ResultsList = ({data: {attempt, items, sets, feedback}, reload}) => {
   const wrong = questions.filter(
     item => attempt.answers[item.id] !== item.answerIndex,
   );
+  const tasks = items.filter(item => !isObjective(item.skill));
+  const renderItem = ({item}) =>
+    isObjective(item.skill) ? (
+      <>
+        {item === wrong[0] && (
+          <Text variant="heading" style={styles.heading}>
+            {t('exams.results.wrong', {count: wrong.length})}
+          </Text>
+        )}
+        <WrongAnswer
+          item={item}
+          set={setOf(item)}
+          answer={attempt.answers[item.id]}
+        />
+      </>
+    ) : (
+      <TaskResult
+        item={item}
+        set={setOf(item)}
+        attempt={attempt}
+        feedback={feedback.find(({itemId}) => itemId === item.id)}
+        ai={ai}
+        onChange={reload}
+      />
+    );
   const header = (
     <>
       <ScorePanel attempt={attempt} items={items} />
-      {items
-        .filter(item => !isObjective(item.skill))
-        .map(item => (
-          <TaskResult
-            key={item.id}
-            item={item}
-            set={setOf(item)}
-            attempt={attempt}
-            feedback={feedback.find(({itemId}) => itemId === item.id)}
-            ai={ai}
-            onChange={reload}
-          />
-        ))}
-      {wrong.length > 0 && (
-        <Text variant="heading">
-          {t('exams.results.wrong', {count: wrong.length})}
-        </Text>
+      {questions.length > 0 && wrong.length === 0 && (
+        <Notice kind="success" text={t('exams.results.allRight')} />
       )}
     </>
   );
@@ -55,23 +67,17 @@ const ResultsList = ({data: {attempt, items, sets, feedback}, reload}) => {
         tabIndex={0}
         header={header}
         initialNumToRender={2}
-        data={wrong}
+        windowSize={21}
+        data={[...tasks, ...wrong]}
         keyExtractor={item => item.id}
-        renderItem={({item}) => (
-          <WrongAnswer
-            item={item}
-            set={setOf(item)}
-            answer={attempt.answers[item.id]}
-          />
-        )}
-        empty={
-          questions.length > 0 ? (
-            <Notice kind="success" text={t('exams.results.allRight')} />
-          ) : null
-        }
+        renderItem={renderItem}
       />
     </PaperContext>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {marginVertical: space.sm},
+});
 
 export default ResultsList;
