@@ -12,14 +12,5 @@ export const stringsFor = (lng = 'en') => {
     showSupportNotice: false,
     interpolation: {escapeValue: false},
   });
-  for (const part of ['exams', 'reading', 'assistant', 'words']) {
-    i18n.addResourceBundle(
-      lng,
-      'translation',
-      JSON.parse(readFileSync(new URL(`parts/${part}/${lng}.json`, file))),
-      true,
-      true,
-    );
-  }
   return i18n.t;
 };

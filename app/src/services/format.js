@@ -63,3 +63,7 @@ export const formatDue = dueAt => {
   }
   return formatDate(dueAt, due.isSame(now, 'year') ? 'day' : 'date');
 };
+
+/** (texts, some of them missing) → one line. Beside Arabic digits a middle dot would read as a zero. */
+export const listText = texts =>
+  texts.filter(Boolean).join(i18n.dir() === 'rtl' ? '، ' : ' · ');

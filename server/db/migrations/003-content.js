@@ -14,6 +14,13 @@ export const up = async db => {
     .addPrimaryKeyConstraint('contentKey', ['kind', 'id'])
     .execute();
 
+  // Finds what has changed in a large bank without reading its records.
+  await db.schema
+    .createIndex('contentVersions')
+    .on('content')
+    .columns(['kind', 'status', 'id', 'version', 'updatedAt'])
+    .execute();
+
   await db.schema
     .createTable('contentRevisions')
     .addColumn('kind', 'text', column => column.primaryKey())

@@ -29,13 +29,6 @@ export const up = async db => {
     .addPrimaryKeyConstraint('attemptPapersKey', ['userId', 'id'])
     .execute();
 
-  // Finds what has changed in a large bank without reading its records.
-  await db.schema
-    .createIndex('contentVersions')
-    .on('content')
-    .columns(['kind', 'status', 'id', 'version', 'updatedAt'])
-    .execute();
-
   await userTable(db, 'seenExamSets')
     .addColumn('setId', 'text', required)
     .addColumn('seenAt', 'text', required)

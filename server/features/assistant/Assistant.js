@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {exclusively} from '../../db/ownRows.js';
 import {ApiError, notFound} from '../../errors.js';
 import {Batch} from '../collection/Batch.js';
-import {exclusively} from '../exams/queries.js';
 import {addDeck} from './addDeck.js';
 import {findTurn, openTurn, storeReply} from './queries.js';
 import {respond} from './respond.js';

@@ -1,4 +1,4 @@
-import {exclusively, matching} from '../exams/queries.js';
+import {exclusively, matching} from '../../db/ownRows.js';
 
 // A `key` is {userId, id}, and a turn is {position, asked, reply}.
 

@@ -4,6 +4,7 @@ import {answeredTasks, canAskAgain, itemsOf} from '#core/exams';
 import {requireConsent} from '../../ai/consent.js';
 import {notSetUp} from '../../ai/provider.js';
 import {readQuota, reserveUnit, returnUnit} from '../../ai/quota.js';
+import {exclusively} from '../../db/ownRows.js';
 import {ApiError, notFound} from '../../errors.js';
 import {findUser} from '../accounts/queries.js';
 import {rescore} from './attempts.js';
@@ -62,22 +63,18 @@ export class FeedbackService {
   async request(user, key) {
     const task = taskOf(await queries.requireAttempt(this.db, key), key.itemId);
     await this.expire();
-    const {feedback, isNew} = await queries.exclusively(
-      this.db,
-      user.id,
-      async trx => {
-        const known = await findFeedback(trx, key);
-        if (!canAskAgain(known)) {
-          return {feedback: known};
-        }
-        await queries.storeFeedback(trx, key, {
-          id: randomUUID(),
-          ...(await this.admit(trx, user, task)),
-        });
-        await rescore(trx, key);
-        return {feedback: await findFeedback(trx, key), isNew: true};
-      },
-    );
+    const {feedback, isNew} = await exclusively(this.db, user.id, async trx => {
+      const known = await findFeedback(trx, key);
+      if (!canAskAgain(known)) {
+        return {feedback: known};
+      }
+      await queries.storeFeedback(trx, key, {
+        id: randomUUID(),
+        ...(await this.admit(trx, user, task)),
+      });
+      await rescore(trx, key);
+      return {feedback: await findFeedback(trx, key), isNew: true};
+    });
     if (isNew && feedback.status === 'pending') {
       this.enqueue(key, feedback.id, task);
     }
@@ -138,7 +135,7 @@ export class FeedbackService {
 
   /** Ends the request `id`, unless it has already ended. */
   settle(key, id, outcome) {
-    return queries.exclusively(this.db, key.userId, async trx => {
+    return exclusively(this.db, key.userId, async trx => {
       const current = await findFeedback(trx, key);
       if (current?.id !== id || current.status !== 'pending') {
         return;

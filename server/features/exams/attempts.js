@@ -9,6 +9,7 @@ import {
   partsOf,
   scoreAttempt,
 } from '#core/exams';
+import {exclusively} from '../../db/ownRows.js';
 import {ApiError} from '../../errors.js';
 import {examSet} from './kind.js';
 import * as queries from './queries.js';
@@ -94,7 +95,7 @@ export const rescore = async (trx, key) => {
 export const readAttempt = async (db, key) => {
   const attempt = await queries.requireAttempt(db, key);
   return attempt.state === 'submitted'
-    ? queries.exclusively(db, key.userId, trx => rescore(trx, key))
+    ? exclusively(db, key.userId, trx => rescore(trx, key))
     : attempt;
 };
 

@@ -1,10 +1,8 @@
+import {matching} from '../../db/ownRows.js';
 import {upsertRows} from '../../db/upsert.js';
 import {notFound} from '../../errors.js';
 
 // A `key` is {userId, attemptId}, and for one task also {itemId}.
-
-/** (key) → a `where` condition for a table that has those columns. */
-export const matching = key => eb => eb.and(key);
 
 const isAttempt = ({userId, attemptId}) => matching({userId, id: attemptId});
 
@@ -118,17 +116,6 @@ export const storeResults = (db, key, state, results) =>
     .set({state, results: JSON.stringify(results)})
     .where(isAttempt(key))
     .execute();
-
-/** Runs `work(trx)` as the only writer of this user's attempts, feedback and quota. */
-export const exclusively = (db, userId, work) =>
-  db.transaction().execute(async trx => {
-    await trx
-      .updateTable('users')
-      .set(eb => ({seq: eb.ref('seq')}))
-      .where('id', '=', userId)
-      .execute();
-    return work(trx);
-  });
 
 export const readSeen = async (db, userId) => {
   const rows = await db

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Choice, Text} from '../../components';
+import {listText} from '../../services/format';
 import {SaveToDeck} from '../word-popup';
 import WordEntry from './WordEntry';
 
@@ -10,7 +11,7 @@ const WordReply = ({lang, entries, note, isWordByWord, actions}) => {
   const {frontLang, backLang, ...card} = actions[index].payload;
   const readings = entries.map(({headword, pos}, value) => ({
     value,
-    label: `${headword} · ${t(`lookup.pos.${pos}`)}`,
+    label: listText([headword, t(`lookup.pos.${pos}`)]),
   }));
   return (
     <>

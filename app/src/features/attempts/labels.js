@@ -6,7 +6,7 @@ import {
   partsOf,
   sizeOf,
 } from '@exam-prep/core/exams';
-import {formatNumber} from '../../services/format';
+import {formatNumber, listText} from '../../services/format';
 import i18n from '../../services/i18n';
 
 export const SKILL_ICONS = {
@@ -15,10 +15,6 @@ export const SKILL_ICONS = {
   writing: 'edit-3',
   speaking: 'mic',
 };
-
-/** (texts, some of them missing) → one line. Beside Arabic digits a middle dot would read as a zero. */
-export const listText = texts =>
-  texts.filter(Boolean).join(i18n.dir() === 'rtl' ? '، ' : ' · ');
 
 /** ({exam, skill, part}) → such as "Part 2: Diagram". */
 export const partName = choice => {

@@ -2,6 +2,7 @@ import {actions} from '@exam-prep/core/sync';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Dialog, Notice, useTask} from '../../components';
+import {listText} from '../../services/format';
 import {getCollection} from '../../store/collection';
 import {commitWithUndo} from '../../store/undoable';
 
@@ -25,7 +26,10 @@ const DeleteDeckButton = ({deck, onDeleted}) => {
         <Dialog
           danger
           title={t('deckForm.deleteTitle')}
-          text={`${deck.name} · ${t('common.cards', {count: getCollection().cardCount(deck.id)})}`}
+          text={listText([
+            deck.name,
+            t('common.cards', {count: getCollection().cardCount(deck.id)}),
+          ])}
           confirmLabel={t('common.delete')}
           onConfirm={remove.run}
           onCancel={() => setAsking(false)}>

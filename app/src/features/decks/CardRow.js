@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, Touchable} from '../../components';
 import {colors, radius, shadow, space} from '../../config/theme';
-import {formatDue} from '../../services/format';
+import {formatDue, listText} from '../../services/format';
 import {useTextScale} from '../../store/settings';
 import CardFace from './CardFace';
 
@@ -43,11 +43,7 @@ const CardRow = ({
           tone={selected ? 'link' : 'muted'}
         />
       )}
-      <CardFace
-        card={card}
-        deck={deck}
-        note={notes.filter(Boolean).join(' · ')}
-      />
+      <CardFace card={card} deck={deck} note={listText(notes)} />
     </Touchable>
   );
 };

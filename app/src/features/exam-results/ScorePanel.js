@@ -7,11 +7,11 @@ import {
 import {useTranslation} from 'react-i18next';
 import {Panel, Row, Tag, Text} from '../../components';
 import {skillColors} from '../../config/theme';
+import {listText} from '../../services/format';
 import {
   bandText,
   choiceName,
   levelName,
-  listText,
   percentText,
   scoreText,
 } from '../attempts';

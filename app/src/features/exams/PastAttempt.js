@@ -2,8 +2,8 @@ import {overallScore} from '@exam-prep/core/exams';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
-import {formatDate} from '../../services/format';
-import {bandText, choiceName, listText, percentText} from '../attempts';
+import {formatDate, listText} from '../../services/format';
+import {bandText, choiceName, percentText} from '../attempts';
 
 const PastAttempt = ({attempt}) => {
   const {t} = useTranslation();

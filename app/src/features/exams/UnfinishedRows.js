@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Dialog, IconButton, ListRow, Notice, useTask} from '../../components';
 import {colors} from '../../config/theme';
-import {choiceName, listText, removeSitting, useSittings} from '../attempts';
+import {listText} from '../../services/format';
+import {choiceName, removeSitting, useSittings} from '../attempts';
 
 /** Attempts to continue, and those waiting to be sent. */
 const UnfinishedRows = ({canDiscard}) => {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '../../components';
 import {colors} from '../../config/theme';
+import {listText} from '../../services/format';
 import {lastActivity} from '../../store/activity';
 import {useCollection} from '../../store/useCollection';
 
@@ -19,9 +20,10 @@ const ContinueRow = () => {
       icon="play"
       accent={colors.yellow}
       title={t('common.continue')}
-      detail={[t(`activity.${activity.kind}`), deck?.name ?? activity.name]
-        .filter(Boolean)
-        .join(' · ')}
+      detail={listText([
+        t(`activity.${activity.kind}`),
+        deck?.name ?? activity.name,
+      ])}
       onPress={() => navigation.navigate(activity.route, activity.params)}
     />
   );

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ListRow, Text} from '../../components';
+import {listText} from '../../services/format';
 
 /** The other things that the word can be, such as "porte" the noun beside "porter". */
 const OtherReadings = ({entries, shown, lang, onPick}) => {
@@ -8,7 +9,10 @@ const OtherReadings = ({entries, shown, lang, onPick}) => {
     return null;
   }
   const detailOf = entry =>
-    `${t(`lookup.pos.${entry.pos}`)} · ${(entry.fallback ?? entry).meanings[0] ?? '…'}`;
+    listText([
+      t(`lookup.pos.${entry.pos}`),
+      (entry.fallback ?? entry).meanings[0],
+    ]);
   return (
     <>
       <Text variant="small" tone="muted">

@@ -1,4 +1,4 @@
-import {listText} from '../../attempts';
+import {listText} from '../../../services/format';
 import {CardsInput, LanguageInput} from '../inputs';
 import {field, nameOf, number, text} from './describe';
 

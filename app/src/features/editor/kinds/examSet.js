@@ -6,10 +6,10 @@ import {
   isObjective,
   partsOf,
 } from '@exam-prep/core/exams';
-import {formatNumber} from '../../../services/format';
+import {formatNumber, listText} from '../../../services/format';
 import i18n from '../../../services/i18n';
 import {newId} from '../../../services/ids';
-import {choiceName, listText, optionLetter, partName} from '../../attempts';
+import {choiceName, optionLetter, partName} from '../../attempts';
 import {
   GroupInput,
   LinesInput,

@@ -1,7 +1,7 @@
 import {SUBJECTS, TENSES} from '@exam-prep/core/words';
 import {proposeAnalysis} from '../../../services/api/editor';
+import {listText} from '../../../services/format';
 import i18n from '../../../services/i18n';
-import {listText} from '../../attempts';
 import {AnalysisInput, LinesInput, RulesInput, ToggleInput} from '../inputs';
 import {audio, choice, field, named, text} from './describe';
 

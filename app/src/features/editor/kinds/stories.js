@@ -1,5 +1,5 @@
 import {LEVELS} from '@exam-prep/core/words';
-import {listText} from '../../attempts';
+import {listText} from '../../../services/format';
 import {LinesInput} from '../inputs';
 import {
   choice,
