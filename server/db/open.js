@@ -25,18 +25,21 @@ const getMigrations = async () => {
   );
 };
 
-/** (settings) → a migrated Kysely database: PostgreSQL if `databaseUrl` is set, else SQLite. */
-export const openDatabase = async settings => {
+/**
+ * (settings, a migration's name?) → a Kysely database, migrated to that one or to the latest:
+ * PostgreSQL if `databaseUrl` is set, else SQLite.
+ */
+export const openDatabase = async (settings, upTo) => {
   let db;
   try {
     const dialect = await (settings.databaseUrl
       ? postgresDialect(settings.databaseUrl)
       : sqliteDialect(settings));
     db = new Kysely({dialect});
-    const {error} = await new Migrator({
-      db,
-      provider: {getMigrations},
-    }).migrateToLatest();
+    const migrator = new Migrator({db, provider: {getMigrations}});
+    const {error} = await (upTo
+      ? migrator.migrateTo(upTo)
+      : migrator.migrateToLatest());
     if (/previously executed migration .* is missing/.test(error?.message)) {
       throw new Error('a newer version of this server has upgraded it.');
     }
