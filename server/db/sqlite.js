@@ -22,6 +22,24 @@ class Dialect extends SqliteDialect {
   }
 }
 
+/** The driver's own row objects take half as long again as its arrays and this copy together. */
+const withQuickRows = statement => {
+  if (!statement.reader) {
+    return statement;
+  }
+  const names = statement
+    .raw()
+    .columns()
+    .map(column => column.name);
+  const blank = Object.fromEntries(names.map(name => [name, null]));
+  const toRow = values => {
+    const row = {...blank};
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  return {reader: true, all: values => statement.all(values).map(toRow)};
+};
+
 /** Kysely prepares every statement afresh, which costs more than running most of them. */
 const keepingStatements = database => {
   const statements = new Map();
@@ -30,7 +48,7 @@ const keepingStatements = database => {
       if (statements.size >= MAX_STATEMENTS) {
         statements.clear();
       }
-      statements.set(sql, database.prepare(sql));
+      statements.set(sql, withQuickRows(database.prepare(sql)));
     }
     return statements.get(sql);
   };
