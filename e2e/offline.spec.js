@@ -154,6 +154,7 @@ test('signing out offline keeps the queue for that account, and the next sees no
 
 test('a device account adds an email, and deleting it leaves nothing behind', async ({
   page,
+  context,
   server,
 }) => {
   await page.goto(server.url);
@@ -166,6 +167,14 @@ test('a device account adds an email, and deleting it leaves nothing behind', as
   await press(page, 'Save');
   await expect(text(page, 'device@example.com')).toBeVisible();
 
+  // A sync is refused before the deletion's own answer arrives.
+  await context.route('**/account', async route => {
+    const response = await route.fetch();
+    const refused = page.waitForResponse(reply => reply.status() === 401);
+    await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    await (await refused).finished();
+    await route.fulfill({response});
+  });
   await press(page, 'Delete account');
   await press(page, 'Delete everything');
   await submitSignIn(page, {

@@ -66,8 +66,17 @@ const leave = async ({erase, expired = false}) => {
   announce('session');
 };
 
+let isLeavingByChoice = false;
+
 // The queue stays for when this account signs in again.
-connection.onSignedOut = () => leave({erase: false, expired: true});
+connection.onSignedOut = () =>
+  isLeavingByChoice || leave({erase: false, expired: true});
+
+/** A sync may be refused before `work` has its own answer, which must not pass for an expired session. */
+const byChoice = work => async () => {
+  isLeavingByChoice = true;
+  await work().finally(() => (isLeavingByChoice = false));
+};
 
 /** Picks up from storage: at start, and when another browser tab signs in or out. */
 export const restoreSession = async () => {
@@ -130,16 +139,16 @@ export const sendBeforeSignOut = async () => {
 };
 
 /** Unsent changes stay on the device for this account. With none, its data is removed. */
-export const signOut = async () => {
+export const signOut = byChoice(async () => {
   await api.logOut().catch(() => {});
   await leave({erase: unsentCount() === 0});
-};
+});
 
-export const deleteAccount = async () => {
+export const deleteAccount = byChoice(async () => {
   const {email} = useSession.getState().user;
   await api.deleteAccount();
   if (!email) {
     await secrets.remove('deviceKey');
   }
   await leave({erase: true});
-};
+});
