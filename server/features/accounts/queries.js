@@ -33,10 +33,6 @@ export const updateUser = (db, id, fields) =>
     .returningAll()
     .executeTakeFirst();
 
-/** Every other table cascades from this row. */
-export const deleteUser = (db, id) =>
-  db.deleteFrom('users').where('id', '=', id).execute();
-
 export const startSession = async (db, userId) => {
   const token = randomBytes(32).toString('base64url');
   await db

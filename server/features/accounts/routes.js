@@ -2,6 +2,7 @@ import {normalizeEmail} from '#core';
 import {readQuota} from '../../ai/quota.js';
 import {ApiError} from '../../errors.js';
 import {boolean, noContent, object} from '../../schemas.js';
+import {deleteAccount, finishDeletions} from './deletion.js';
 import {passwordMatches} from './passwords.js';
 import * as queries from './queries.js';
 import * as schemas from './schemas.js';
@@ -11,6 +12,16 @@ const GUESSES = {max: 10, timeWindow: '5 minutes'};
 
 export default async app => {
   const {db, settings} = app;
+  const closing = new AbortController();
+  const eraseInBackground = () => {
+    finishDeletions(db, closing.signal).catch(
+      ({name, code}) =>
+        closing.signal.aborted || app.log.error({job: 'deletion', name, code}),
+    );
+  };
+  app.addHook('onReady', async () => eraseInBackground());
+  app.addHook('onClose', async () => closing.abort());
+
   const sessionFor = async user => ({
     token: await queries.startSession(db, user.id),
     user,
@@ -155,7 +166,9 @@ export default async app => {
       },
     },
     async ({user}, reply) => {
-      await queries.deleteUser(db, user.id);
+      if (!(await deleteAccount(db, user.id))) {
+        eraseInBackground();
+      }
       return reply.code(204).send();
     },
   );
