@@ -70,6 +70,32 @@ test('a pasted list is previewed, corrected and added to a new deck', async ({
     ]);
 });
 
+test.describe('for a Persian speaker', () => {
+  test.use({settings: {nativeLang: 'fa', examTarget: 'tcf'}});
+
+  test('meanings typed first go on the back, and a grown list joins its earlier deck', async ({
+    page,
+    learner,
+  }) => {
+    const list = 'خانه، la maison\nآب، l’eau';
+    await signIn(page, learner, 'import');
+    await field(page, 'Paste your words').fill(list);
+    await press(page, 'Add 2 cards');
+    await expect(dueCount(page)).toHaveText('2');
+    await page.goto(`${learner.url}/app/import`);
+    await field(page, 'Paste your words').fill(`${list}\nنان، le pain`);
+    await press(page, 'Add 1 card');
+    await expect
+      .poll(() => savedTexts(learner))
+      .toEqual([
+        ['la maison', 'خانه'],
+        ['l’eau', 'آب'],
+        ['le pain', 'نان'],
+      ]);
+    expect((await learner.pull()).decks).toHaveLength(1);
+  });
+});
+
 test('files: a legacy code page and a huge one are refused, and a grown one adds only its new row', async ({
   page,
   learner,

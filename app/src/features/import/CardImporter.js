@@ -11,7 +11,7 @@ import {usePreview} from './usePreview';
  */
 const CardImporter = ({onCards, isKnown, frontLang, backLang}) => {
   const {t} = useTranslation();
-  const draft = useImport();
+  const draft = useImport({frontLang, backLang});
   const preview = usePreview(draft, false, isKnown);
   return (
     <>

@@ -8,8 +8,9 @@ import {
   useLeave,
   useTask,
 } from '../../components';
-import {commit} from '../../store/collection';
+import {commit, getCollection} from '../../store/collection';
 import {showToast} from '../../store/toast';
+import {suggestedLanguages} from '../deck-forms';
 import DestinationPanel from './DestinationPanel';
 import Preview from './Preview';
 import SourcePanel from './SourcePanel';
@@ -19,8 +20,9 @@ import {usePreview} from './usePreview';
 
 const ImportScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const draft = useImport();
-  const destination = useDestination(draft, route.params?.deckId);
+  const deckId = route.params?.deckId;
+  const draft = useImport(getCollection().deck(deckId) ?? suggestedLanguages());
+  const destination = useDestination(draft, deckId);
   const preview = usePreview(draft, destination.byDeck, destination.isKnown);
   const [isLeaving, leave] = useLeave();
   const count = preview.cards.length;

@@ -20,20 +20,24 @@ export const useDestination = ({file, table, options}, deckId) => {
   const {t} = useTranslation();
   const [chosen, choose] = useState(deckId);
   const [typed, setTyped] = useState({});
-  const deck = useCollection(collection => collection.deck(chosen), [chosen]);
   const namesDecks = Boolean(table?.deckColumns);
-  const byDeck = !deck && namesDecks && chosen !== NEW_DECK;
 
   const suggested = suggestedLanguages();
   const named = [table?.frontLang, table?.backLang];
   const [frontLang = suggested.frontLang, backLang = suggested.backLang] =
     options.swap ? named.reverse() : named;
-  const fields = {
-    name: nameFrom(file) || t('import.deckName'),
-    frontLang,
-    backLang,
-    ...typed,
-  };
+  const name = nameFrom(file) || t('import.deckName');
+  const fields = {name, frontLang, backLang, ...typed};
+  // A list that is imported again goes where it went before.
+  const isOpen = !chosen && !namesDecks && Object.keys(typed).length === 0;
+  const deck = useCollection(
+    collection =>
+      isOpen
+        ? deckLike(collection.decks(), {name, frontLang, backLang})
+        : collection.deck(chosen),
+    [isOpen, chosen, name, frontLang, backLang],
+  );
+  const byDeck = !deck && namesDecks && chosen !== NEW_DECK;
 
   const id = deck?.id;
   const isKnown = useCallback(
@@ -60,7 +64,7 @@ export const useDestination = ({file, table, options}, deckId) => {
     namesLanguages: table?.deckColumns?.length > 1,
     choose,
     fields,
-    setField: (name, value) => setTyped(old => ({...old, [name]: value})),
+    setField: (key, value) => setTyped(old => ({...old, [key]: value})),
     isKnown,
     actionFor,
   };

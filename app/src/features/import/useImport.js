@@ -1,4 +1,4 @@
-import {IMPORT_LIMITS, readTable} from '@exam-prep/core/import';
+import {IMPORT_LIMITS, isBackToFront, readTable} from '@exam-prep/core/import';
 import {useDeferredValue, useMemo, useState} from 'react';
 import {useTask} from '../../components';
 import {pickTextFile} from '../../services/files';
@@ -9,14 +9,14 @@ const FILE_LIMIT = {bytes: IMPORT_LIMITS.bytes, code: 'file_large'};
 const unescaped = typed =>
   typed?.replaceAll('\\t', '\t').replaceAll('\\n', '\n');
 
-/** The text being imported, the choices made about it, and the `table` that it then reads as. */
-export const useImport = () => {
+/** ({frontLang, backLang} expected) → the text being imported, the choices made about it, and its `table`. */
+export const useImport = ({frontLang, backLang}) => {
   const [pasted, setPasted] = useState('');
   const [file, setFile] = useState(null);
-  const [options, setOptions] = useState({});
+  const [chosen, setChosen] = useState({});
   const source = file?.text ?? pasted;
   const text = useDeferredValue(source);
-  const {separator, rowSeparator, header} = options;
+  const {separator, rowSeparator, header} = chosen;
 
   const read = useMemo(
     () =>
@@ -27,9 +27,15 @@ export const useImport = () => {
       }),
     [text, separator, rowSeparator, header],
   );
+  const table = read.refusal ? null : read;
+  const swap =
+    Boolean(table) &&
+    !table.deckColumns &&
+    isBackToFront(table, {frontLang, backLang});
+  const options = useMemo(() => ({swap, ...chosen}), [swap, chosen]);
   const changeFile = next => {
     setFile(next);
-    setOptions({});
+    setChosen({});
   };
   const pick = useTask(async () => {
     const picked = await pickTextFile(FILE_LIMIT);
@@ -45,10 +51,10 @@ export const useImport = () => {
     pick,
     removeFile: () => changeFile(null),
     options,
-    setOption: fields => setOptions(old => ({...old, ...fields})),
+    setOption: fields => setChosen(old => ({...old, ...fields})),
     hasSource: Boolean(file) || pasted.trim() !== '',
     isStale: text !== source,
     refusal: read.refusal,
-    table: read.refusal ? null : read,
+    table,
   };
 };
