@@ -12,6 +12,7 @@ import {
   press,
   rate,
   signIn,
+  stringsFor,
   test,
   text,
 } from './support/index.js';
@@ -157,6 +158,19 @@ test('a newcomer signs up, reviews, and finds it all after the server restarts',
   } finally {
     await restarted.stop().then(server.close);
   }
+});
+
+test("at onboarding, the learner's own language follows the app's", async ({
+  page,
+  server,
+}) => {
+  const t = stringsFor('fa');
+  await page.goto(server.url);
+  await press(page, /^App language/);
+  await press(page, /^فارسی/);
+  await expect(
+    button(page, `${t('preferences.nativeLang')}: فارسی`),
+  ).toBeVisible();
 });
 
 test('a repeated front is refused, and typed text is not lost without a question', async ({

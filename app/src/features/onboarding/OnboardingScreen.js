@@ -17,7 +17,7 @@ const OnboardingScreen = ({navigation}) => {
       title={<Brand />}
       footer={<Button label={t('common.continue')} onPress={next} />}>
       <Text variant="title">{t('onboarding.title')}</Text>
-      <Preferences />
+      <Preferences isFirstTime />
       <Text variant="small" tone="muted">
         {t('settings.independence')}
       </Text>

@@ -6,10 +6,11 @@ import {changeSettings} from '../../store/profile';
 import {useSettings} from '../../store/settings';
 import {showError} from '../../store/toast';
 
-const change = field => value =>
-  changeSettings({[field]: value}).catch(showError);
+const save = fields => changeSettings(fields).catch(showError);
+const change = field => value => save({[field]: value});
 
-const Preferences = () => {
+/** With `isFirstTime`, the learner's own language follows the app's until it is set apart. */
+const Preferences = ({isFirstTime}) => {
   const {t} = useTranslation();
   const {examTarget, uiLang, nativeLang, textScale} = useSettings();
   const exams = EXAM_TARGETS.map(value => ({
@@ -30,10 +31,16 @@ const Preferences = () => {
         label={t('preferences.uiLang')}
         codes={UI_LANGUAGES}
         value={uiLang}
-        onChange={change('uiLang')}
+        onChange={code =>
+          save({
+            uiLang: code,
+            ...(isFirstTime && nativeLang === uiLang && {nativeLang: code}),
+          })
+        }
       />
       <LanguageSelect
         label={t('preferences.nativeLang')}
+        hint={t('preferences.nativeLangHint')}
         value={nativeLang}
         onChange={change('nativeLang')}
       />
