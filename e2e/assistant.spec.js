@@ -337,7 +337,10 @@ testEveryLook(
     await press(page, t('assistant.myLevel'));
     await look('task', 'assistant.startTask');
     await suggest(page, 'lessons', 'A1', t);
-    await look('lessons', '· A1');
+    await text(page, /[·،] A1/)
+      .last()
+      .waitFor();
+    await lookAt('assistant-lessons');
     ai.answerWith(choice('deck'), deckReply(12));
     await say(page, 'hockey', t);
     await look('deck', 'assistant.openDeck');

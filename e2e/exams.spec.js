@@ -10,6 +10,7 @@ import {
 } from './support/exams.js';
 import {
   button,
+  doubleTap,
   expect,
   field,
   newLearner,
@@ -204,4 +205,12 @@ test('learning mode has no timer, and has translations and tappable words', asyn
     .first()
     .click();
   await expect(page.getByRole('dialog')).toBeVisible();
+});
+
+test('a double tap on Next turns one page', async ({page, learner}) => {
+  await signIn(page, learner);
+  await openExam(page, learner, {exam: 'tcf', skill: 'reading'});
+  await doubleTap(button(page, 'Next'));
+  await expect(button(page, 'Next')).toBeEnabled();
+  await expect(text(page, 'Question 2 of 39')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import {
   THREE_WORDS,
   button,
+  doubleTap,
   dueCount,
   expect,
   field,
@@ -24,17 +25,6 @@ const ratingsOf = learner =>
   );
 
 const front = page => page.getByTestId('card-front');
-
-/** Two taps on one spot, 80 ms apart by the page's own clock. */
-const doubleTap = async target => {
-  await target.click({trial: true});
-  await target.evaluate(async element => {
-    const {x, y, height} = element.getBoundingClientRect();
-    element.click();
-    await new Promise(resolve => setTimeout(resolve, 80));
-    document.elementFromPoint(x + 20, y + height / 2).click();
-  });
-};
 
 test('a double tap on Show answer rates nothing, and on Good rates once', async ({
   page,

@@ -45,3 +45,14 @@ export const rate = async (page, rating) => {
 /** Resolves once the app can open with no connection. */
 export const readyForOffline = page =>
   page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** Two taps on one spot, 80 ms apart by the page's own clock. */
+export const doubleTap = async target => {
+  await target.click({trial: true});
+  await target.evaluate(async element => {
+    const {x, y, height} = element.getBoundingClientRect();
+    element.click();
+    await new Promise(resolve => setTimeout(resolve, 80));
+    document.elementFromPoint(x + 20, y + height / 2).click();
+  });
+};

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 
-const DOUBLE_TAP_MS = 250;
+// Android counts two taps up to 300 ms apart as a double tap.
+const DOUBLE_TAP_MS = 350;
 
 /** (step, the step before mounting?) → false for a moment after it changes, so that a double tap cannot hit what just appeared. */
 export const useSettled = (step, before = step) => {

@@ -17,10 +17,17 @@ const ResultsList = ({data: {attempt, items, sets, feedback}, reload}) => {
   const ai = useAiStatus().data;
   useFeedbackWatch(attempt.id, feedback, reload);
   const {lang} = EXAMS[attempt.exam];
-  const isTranslated = useSettings(state => state.nativeLang) !== lang;
+  const nativeLang = useSettings(state => state.nativeLang);
   const context = useMemo(
-    () => ({attemptId: attempt.id, lang, isAided: true, isTranslated}),
-    [attempt.id, lang, isTranslated],
+    () => ({
+      attemptId: attempt.id,
+      lang,
+      isAided: true,
+      // English may help a learner whose language is missing, but French would not.
+      translatesInto: into =>
+        nativeLang !== lang && [nativeLang, 'en'].includes(into),
+    }),
+    [attempt.id, lang, nativeLang],
   );
 
   const setOf = item => sets.find(({id}) => id === item.setId);

@@ -8,7 +8,7 @@ import {
 } from '@exam-prep/core/exams';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Dialog, IconButton, Row} from '../../components';
+import {Button, Dialog, IconButton, Row, useSettled} from '../../components';
 import {advance, endTake, setHeard, useRecorderStatus} from '../attempts';
 
 /** The ids that going on would close for good. */
@@ -29,12 +29,17 @@ const RunnerFooter = ({sitting, page}) => {
   const [isAsking, setAsking] = useState(false);
   const isRecording = useRecorderStatus() !== 'idle';
   const {id, answers, recorded} = sitting;
+  const guard = {
+    disabled: !useSettled(Boolean(page.hidesQuestions), null),
+    undimmed: true,
+  };
   if (page.hidesQuestions) {
     return (
       <Button
         kind="plain"
         label={t('exams.audio.skip')}
         onPress={() => setHeard(id, page.clip.key, true)}
+        {...guard}
       />
     );
   }
@@ -67,12 +72,14 @@ const RunnerFooter = ({sitting, page}) => {
           icon="chevron-left"
           label={t('exams.previous')}
           onPress={() => turn(goBack)}
+          {...guard}
         />
       )}
       <Button
         grow
         label={label}
         onPress={count > 0 || closesWriting ? () => setAsking(true) : goOn}
+        {...guard}
       />
       {isAsking && (
         <Dialog

@@ -44,7 +44,7 @@ const RunnerScreen = ({navigation, route}) => {
   const lang = EXAMS[sitting?.exam]?.lang;
   const isAided = !sitting?.timed;
   const context = useMemo(
-    () => ({attemptId, lang, isAided, isTranslated: isAided}),
+    () => ({attemptId, lang, isAided, translatesInto: () => isAided}),
     [attemptId, lang, isAided],
   );
 

@@ -4,13 +4,11 @@ import {usePaper} from './PaperContext';
 /** Without `lang` it is in Canada's other official language. */
 const Translation = ({text, lang}) => {
   const paper = usePaper();
+  const into = lang ?? (paper.lang === 'en' ? 'fr' : 'en');
   return (
-    Boolean(paper.isTranslated && text) && (
-      <Text
-        paragraph
-        variant="small"
-        tone="muted"
-        lang={lang ?? (paper.lang === 'en' ? 'fr' : 'en')}>
+    Boolean(text) &&
+    paper.translatesInto(into) && (
+      <Text paragraph variant="small" tone="muted" lang={into}>
         {text}
       </Text>
     )
