@@ -74,6 +74,31 @@ test('check 8: with the quota used, Writing shows the message and nothing is cal
   await expect(text(page, 'AI scoring left this month: 0 of 1')).toBeVisible();
 });
 
+test('a unit that a quick failure returns is not shown as spent', async ({
+  page,
+  context,
+  aiForOneTask: ai,
+}) => {
+  const learner = await newLearner(ai.url);
+  await learner.patch('/me', {aiConsent: true});
+  await signIn(page, learner);
+  // The device sees the unit taken, and never sees the feedback pending.
+  const seenTaken = page.waitForResponse(
+    async reply =>
+      reply.url().endsWith('/me') && (await reply.json()).quota.used === 1,
+  );
+  ai.answerWith((...call) => seenTaken.then(() => refusing(400)(...call)));
+  await context.route(/\/attempts\/[\w-]+$/, async route => {
+    await seenTaken;
+    await expect
+      .poll(async () => (await learner.get('/me')).body.quota.used)
+      .toBe(0);
+    await route.continue();
+  });
+  await submitEssay(page, learner);
+  await expect(button(page, 'Retry')).toBeVisible();
+});
+
 test('leaving asks first, and the text and the clock survive a restart', async ({
   page,
   learner,

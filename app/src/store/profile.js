@@ -1,4 +1,5 @@
 import * as api from '../services/api/account';
+import {inTurn} from '../services/inTurn';
 import {accountStorage, useSession} from './session';
 import {settingsOf, useSettings} from './settings';
 import {addSyncTask, setWaiting, syncSoon} from './sync';
@@ -36,8 +37,7 @@ export const changeSettings = async fields => {
   syncSoon();
 };
 
-/** Sends changed settings, and fetches the account's settings and AI quota. */
-export const refreshProfile = async () => {
+const exchangeProfile = async () => {
   const {unsentSettings} = useSession.getState();
   const count = Object.keys(unsentSettings).length;
   setWaiting('settings', Math.min(1, count));
@@ -46,6 +46,12 @@ export const refreshProfile = async () => {
     unsentSettings,
   );
 };
+
+// One at a time, so that an older answer never replaces a newer.
+const inOrder = inTurn();
+
+/** Sends changed settings, and fetches the account's settings and AI quota. */
+export const refreshProfile = () => inOrder(exchangeProfile);
 
 addSyncTask(refreshProfile);
 

@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {getFeedback} from '../../services/api/exams';
-import {refreshProfile} from '../../store/profile';
 
 const POLL_MS = 2000;
 
@@ -16,8 +15,6 @@ export const useFeedbackWatch = (attemptId, feedback, onChange) => {
     }
     const check = async () => {
       if (pendingIn((await getFeedback(attemptId)).feedback) !== pending) {
-        // A failure has returned its unit.
-        await refreshProfile();
         onChange();
       }
     };
