@@ -14,11 +14,16 @@ const examTexts = ({passage, recordings, items}) => [
   ...items.flatMap(item => [item.prompt, ...(item.options ?? [])]),
 ];
 
-/** ('en' | 'fr') → every text of the starter content in which a learner can tap a word. */
-export const shippedTexts = async lang => {
+/** The languages, beside English and French, that have meanings for every story and sentence. */
+export const OWN_LANGUAGES = ['ar', 'fa'];
+
+/** ('en' | 'fr', language of the meanings?) → the starter texts whose words need such a meaning. */
+export const shippedTexts = async (lang, to) => {
   const stories = await readContentFolder('stories');
   const sentences = await readContentFolder('sentences');
-  const examSets = await readContentFolder(EXAM_FOLDERS[lang]);
+  const examSets = OWN_LANGUAGES.includes(to)
+    ? []
+    : await readContentFolder(EXAM_FOLDERS[lang]);
   return [
     ...stories
       .filter(story => story.lang === lang)
@@ -29,11 +34,14 @@ export const shippedTexts = async lang => {
 };
 
 /**
- * (texts, 'en' | 'fr') → [{lemma, pos, snippet}] for each word whose likeliest reading has no
- * meaning in the other language, alone or in an expression. Names, numbers and lone letters need none.
+ * (texts, 'en' | 'fr', to?) → [{lemma, pos, snippet}] for each word whose likeliest reading has no
+ * meaning in `to` (by default the other language), alone or in an expression. Names, numbers and lone letters need none.
  */
-export const missingGlosses = (texts, from) => {
-  const to = from === 'fr' ? 'en' : 'fr';
+export const missingGlosses = (
+  texts,
+  from,
+  to = from === 'fr' ? 'en' : 'fr',
+) => {
   const hasMeaning = reading =>
     listedMeanings({lemma: headwordOf(reading), pos: reading.pos, from, to})
       .length > 0;

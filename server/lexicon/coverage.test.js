@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {TEXT_LANGUAGES} from '#core/words';
-import {missingGlosses, shippedTexts} from './coverage.js';
+import {OWN_LANGUAGES, missingGlosses, shippedTexts} from './coverage.js';
 import {
   GLOSSARIES,
   PARTS_OF_SPEECH,
@@ -40,6 +40,16 @@ for (const [from, to] of GLOSSARIES) {
 }
 
 for (const from of TEXT_LANGUAGES) {
+  for (const to of OWN_LANGUAGES) {
+    test(`every ${from} word of the stories and sentences has a meaning in ${to}`, async () => {
+      const missing = missingGlosses(await shippedTexts(from, to), from, to);
+      assert.deepEqual(
+        missing.map(({lemma}) => lemma),
+        [],
+      );
+    });
+  }
+
   test(`every shipped ${from} word has a meaning under its first reading`, async () => {
     const texts = await shippedTexts(from);
     assert.ok(texts.length > 100);
