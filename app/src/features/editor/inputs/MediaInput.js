@@ -27,6 +27,8 @@ const MediaInput = ({field: {type}, labels, value, onChange}) => {
       error={upload.error ? errorText(upload.error) : labels.error}>
       {uri && type === 'image' && (
         <Image
+          accessible
+          role="img"
           aria-label={labels.label}
           resizeMode="contain"
           source={{uri}}
