@@ -1,4 +1,5 @@
 import {createHash} from 'node:crypto';
+import {repliesByLanguage} from '../../content/repliesByLanguage.js';
 import {language, list, object, uuid} from '../../schemas.js';
 import {communityDeckKind} from './kind.js';
 
@@ -13,6 +14,14 @@ const copyIdOf = id =>
     .digest('hex')
     .replace(/(.{8})(.{4}).(.{3}).(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
 
+const listFor = (all, lang) => ({
+  decks: all
+    .filter(deck => deck.lang === lang)
+    .sort(inListOrder)
+    .map(deck => ({...deck, copyId: copyIdOf(deck.id)})),
+  langs: [...new Set(all.map(deck => deck.lang))].sort(),
+});
+
 const {schema: stored} = communityDeckKind;
 const listed = {
   ...stored,
@@ -24,6 +33,7 @@ const listed = {
 
 export default async app => {
   await app.content.register(communityDeckKind);
+  const send = repliesByLanguage(app.content, communityDeckKind, listFor);
 
   app.get(
     '/community-decks',
@@ -40,16 +50,6 @@ export default async app => {
         },
       },
     },
-    async ({query, user}) => {
-      const all = await app.content.published(communityDeckKind.name);
-      const lang = query.lang ?? user.nativeLang;
-      return {
-        decks: all
-          .filter(deck => deck.lang === lang)
-          .sort(inListOrder)
-          .map(deck => ({...deck, copyId: copyIdOf(deck.id)})),
-        langs: [...new Set(all.map(deck => deck.lang))].sort(),
-      };
-    },
+    ({query, user}, reply) => send(reply, query.lang ?? user.nativeLang),
   );
 };

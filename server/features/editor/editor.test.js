@@ -283,6 +283,26 @@ test('the cards that the importer takes from any text make a deck that can be pu
   );
 });
 
+test('learners who have listed the community decks see each change at once', async () => {
+  const names = async () =>
+    (await learner.get('/community-decks?lang=de')).body.decks.map(
+      deck => deck.name,
+    );
+  assert.deepEqual(await names(), []);
+  const cards = [{front: 'le loyer', back: 'die Miete'}];
+  const {body: added} = await editor.post('/editor/community-decks', {
+    record: {id: 'rent', name: 'Miete', lang: 'de', targetLang: 'fr', cards},
+    status: 'published',
+  });
+  assert.deepEqual(await names(), ['Miete']);
+  const {body: renamed} = await edit('community-decks', added, {
+    name: 'Wohnen',
+  });
+  assert.deepEqual(await names(), ['Wohnen']);
+  await setStatus('community-decks', renamed, 'archived');
+  assert.deepEqual(await names(), []);
+});
+
 test('a series stays while it has episodes', async () => {
   const record = {id: 'saga', lang: 'fr', level: 'A1', title: 'Saga'};
   const {body: series} = await editor.post('/editor/series', {record});
