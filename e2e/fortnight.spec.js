@@ -77,6 +77,7 @@ for (const {name, settings} of LOOKS.slice(0, 2)) {
       }
 
       let rated = 0;
+      let ratedAway = 0;
       for (let day = 0; day < 14; day += 1) {
         await away.context().setOffline(true);
         writeFileSync(CLOCK_FILE, String(day * DAY_MS));
@@ -85,8 +86,15 @@ for (const {name, settings} of LOOKS.slice(0, 2)) {
             page.clock.setSystemTime(Date.now() + day * DAY_MS),
           ),
         );
-        rated += await study(day % 3 === 0 ? home : away, t, day);
+        const atHome = day % 3 === 0;
+        const today = await study(atHome ? home : away, t, day);
+        rated += today;
+        ratedAway += atHome ? 0 : today;
         if (day % 6 === 1) {
+          await expect
+            .poll(async () => (await learner.pull()).reviews.length)
+            .toBe(rated - ratedAway);
+          ratedAway = 0;
           await away.context().setOffline(false);
           await expect(async () => {
             await syncAndCount(home, t);

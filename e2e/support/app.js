@@ -42,9 +42,26 @@ export const rate = async (page, rating) => {
   await press(page, new RegExp(`^${rating},`));
 };
 
+// Chromium's offline mode can let go of a page that is unloading, which then syncs.
+const stayOfflineWhileLeaving = () => {
+  const send = window.fetch;
+  let leftOffline = false;
+  window.addEventListener(
+    'beforeunload',
+    () => (leftOffline = !navigator.onLine),
+  );
+  window.fetch = (...request) =>
+    leftOffline
+      ? Promise.reject(new TypeError('Failed to fetch'))
+      : send(...request);
+};
+
 /** Resolves once the app can open with no connection. */
-export const readyForOffline = page =>
-  page.waitForFunction(() => navigator.serviceWorker.controller);
+export const readyForOffline = async page => {
+  await page.context().addInitScript(stayOfflineWhileLeaving);
+  await page.evaluate(stayOfflineWhileLeaving);
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+};
 
 /** Two taps on one spot, 80 ms apart by the page's own clock. */
 export const doubleTap = async target => {
