@@ -2,6 +2,7 @@ import {join} from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {test} from './fixtures.js';
+import {phoneLayoutDifferences} from './phoneLayout.js';
 
 /** The texts that run off the side of the window or out of their own box. */
 const cutOffTexts = page =>
@@ -24,13 +25,19 @@ const cutOffTexts = page =>
       .map(element => element.textContent),
   );
 
-/** Fails on cut-off text or a serious accessibility fault. With SCREENSHOTS set to a folder, saves one. */
+/**
+ * Fails on cut-off text, a layout that a phone would not share, or a serious accessibility fault.
+ * With SCREENSHOTS set to a folder, saves one.
+ */
 export const checkLook = async (page, name) => {
   await page.evaluate(() => document.fonts.ready);
   if (process.env.SCREENSHOTS) {
     await page.screenshot({path: join(process.env.SCREENSHOTS, `${name}.png`)});
   }
   expect.soft(await cutOffTexts(page), `cut off on ${name}`).toEqual([]);
+  expect
+    .soft(await phoneLayoutDifferences(page), `phone layout of ${name}`)
+    .toEqual([]);
   const {violations} = await new AxeBuilder({page}).analyze();
   const serious = violations.filter(
     ({impact}) => impact === 'serious' || impact === 'critical',

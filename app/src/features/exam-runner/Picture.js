@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Image, StyleSheet} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import {radius} from '../../config/theme';
 import {mediaAddress} from '../attempts';
 import ExamText from './ExamText';
@@ -25,26 +25,25 @@ const Picture = ({picture: {url, description}}) => {
   }, [attemptId, url]);
 
   return shown ? (
-    <Image
-      accessible
-      role="img"
-      aria-label={description}
-      resizeMode="contain"
-      source={shown.uri ? {uri: shown.uri} : undefined}
-      style={[styles.picture, {aspectRatio: shown.aspectRatio}]}
-    />
+    <View style={styles.frame}>
+      <Image
+        accessible
+        role="img"
+        aria-label={description}
+        resizeMode="contain"
+        source={shown.uri ? {uri: shown.uri} : undefined}
+        style={[styles.picture, {aspectRatio: shown.aspectRatio}]}
+      />
+    </View>
   ) : (
     <ExamText text={description} />
   );
 };
 
 const styles = StyleSheet.create({
-  picture: {
-    width: '100%',
-    maxWidth: 520,
-    alignSelf: 'center',
-    borderRadius: radius.button,
-  },
+  // On the picture itself, a tablet would apply the ratio before this limit.
+  frame: {width: '100%', maxWidth: 520, alignSelf: 'center'},
+  picture: {width: '100%', borderRadius: radius.button},
 });
 
 export default Picture;

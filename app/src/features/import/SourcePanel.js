@@ -63,7 +63,7 @@ const SourcePanel = ({draft}) => {
 const styles = StyleSheet.create({
   name: {flex: 1},
   // A phone would grow the box to the length of the list.
-  pasted: {maxHeight: 240},
+  pasted: {maxHeight: 250},
 });
 
 export default SourcePanel;
