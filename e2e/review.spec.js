@@ -1,6 +1,8 @@
 import {
+  AWKWARD_WORDS,
   THREE_WORDS,
   button,
+  checkLook,
   doubleTap,
   dueCount,
   expect,
@@ -9,6 +11,7 @@ import {
   press,
   rate,
   signIn,
+  stringsFor,
   test,
   text,
 } from './support/index.js';
@@ -58,7 +61,19 @@ test('the buttons show their intervals and never move', async ({
   await press(page, /^Good,/);
   await press(page, 'Show answer');
   expect(await places()).toEqual(first);
+  await checkLook(page, 'review-long-answer');
   expect(new Set(first.map(({y}) => y)).size).toBe(1);
+});
+
+test('the question stays where it is when the answer appears', async ({
+  page,
+  learner,
+}) => {
+  await review(page, learner, AWKWARD_WORDS);
+  const place = await front(page).boundingBox();
+  await press(page, 'Show answer');
+  await expect(button(page, /^Good,/)).toBeEnabled();
+  expect((await front(page).boundingBox()).y).toBeCloseTo(place.y, 0);
 });
 
 test('at scale 2.0 the buttons are a 2×2 grid', async ({page, server}) => {
@@ -87,8 +102,10 @@ test('a whole review takes only a keyboard', async ({page, learner}) => {
       await expect(button(page, name)).toBeFocused({timeout: 100});
     }).toPass({intervals: [0], timeout: 15_000});
 
+  await page.setViewportSize({width: 1280, height: 800});
   await tabTo('Review');
   await page.keyboard.press('Enter');
+  await expect(text(page, /^Space shows the answer/)).toBeVisible();
   for (const [word, key] of [
     ['pain', '4'],
     ['eau', '3'],
@@ -219,6 +236,7 @@ test('a long answer is scrolled into view, and the next card starts at its top',
   page,
   learner,
 }) => {
+  await page.setViewportSize({width: 360, height: 568});
   const long = 'un mot de plus, '.repeat(30);
   await review(page, learner, [
     [`1 ${long}`, 'first'],
@@ -229,10 +247,40 @@ test('a long answer is scrolled into view, and the next card starts at its top',
   await press(page, 'Show answer');
   await expect(page.getByTestId('card-back')).toBeInViewport();
   expect(await top()).toBeLessThan(start);
+  await checkLook(page, 'review-long-question');
   await press(page, /^Good,/);
   await expect(front(page)).toHaveText(/^2/);
   expect(await top()).toBe(start);
 });
+
+for (const [uiLang, textScale, width, height] of [
+  ['en', 1, 740, 360],
+  ['ar', 1, 320, 568],
+  ['fa', 2, 360, 740],
+  ['fa', 2, 740, 420],
+]) {
+  test(`a word and its meaning show together: ${uiLang} at ${textScale}, ${width} × ${height}`, async ({
+    page,
+    server,
+  }) => {
+    const t = stringsFor(uiLang);
+    const learner = await newLearner(server.url, {uiLang, textScale});
+    await learner.addDeck(AWKWARD_WORDS);
+    await page.setViewportSize({width, height});
+    await signIn(page, learner, 'review');
+    for (const [word] of AWKWARD_WORDS) {
+      await expect(front(page)).toHaveText(word);
+      await press(page, t('review.showAnswer'));
+      const good = button(page, new RegExp(`^${t('rating.good')},`));
+      await expect(good).toBeEnabled();
+      for (const side of ['card-front', 'card-back']) {
+        await expect(page.getByTestId(side)).toBeInViewport({ratio: 0.99});
+      }
+      await good.click();
+    }
+    await expect(button(page, t('review.undo'))).toBeInViewport();
+  });
+}
 
 for (const [uiLang, word, direction] of [
   ['en', 'مرحبا!', 'rtl'],

@@ -1,3 +1,6 @@
+// A browser cannot tell, but a mouse seldom comes without one.
+export const hasKeyboard = () => window.matchMedia('(pointer: fine)').matches;
+
 // Keys are named by their place, so the digits work on French and Persian layouts too.
 export const watchKeys = handlers => {
   const onKey = event => {

@@ -1,5 +1,5 @@
 import {compareAnswer} from '@exam-prep/core/answers';
-import {useEffect, useLayoutEffect, useRef, useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
@@ -11,13 +11,12 @@ import {
 import {AnswerDifference, Field, Text} from '../../components';
 import {colors, radius, shadow, space} from '../../config/theme';
 import CardSide from './CardSide';
+import {useCardLayout} from './useCardLayout';
 
 /** The question, and once revealed the answer. A deck that asks for typing starts from the meaning. */
 const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
   const {t} = useTranslation();
-  const scroller = useRef(null);
-  const height = useRef(0);
-  const scrolled = useRef(false);
+  const layout = useCardLayout(turn, revealed);
   const [attempt, setAttempt] = useState(null);
   const typed = attempt?.turn === turn ? attempt.text : '';
   const front = {
@@ -40,35 +39,11 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
     [announced],
   );
 
-  // One card follows another in the same views, which is quicker than building them again.
-  useLayoutEffect(() => {
-    if (scrolled.current) {
-      scrolled.current = false;
-      scroller.current.scrollTo({y: 0, animated: false});
-    }
-  }, [turn]);
-
-  const bringIntoView = ({nativeEvent: {layout}}) => {
-    const hidden = layout.y + layout.height - height.current;
-    if (hidden > 0) {
-      scrolled.current = true;
-      scroller.current?.scrollTo({
-        y: Math.min(layout.y, hidden),
-        animated: false,
-      });
-    }
-  };
-
   return (
-    <View
-      style={styles.card}
-      onLayout={({nativeEvent}) =>
-        (height.current = nativeEvent.layout.height)
-      }>
+    <View style={styles.card}>
       <ScrollView
-        ref={scroller}
+        {...layout.scrollProps}
         tabIndex={0}
-        onScroll={() => (scrolled.current = true)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}>
         <Pressable
@@ -76,15 +51,16 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
           tabIndex={-1}
           style={styles.face}
           onPress={deck.typeAnswer ? undefined : onReveal}>
-          <View style={styles.half}>
+          <View
+            style={[styles.half, styles.grow]}
+            onLayout={layout.onQuestionLayout}>
             <CardSide {...question} />
           </View>
           {revealed ? (
             <View
               key="answer"
-              style={[styles.half, styles.answer]}
-              onLayout={bringIntoView}>
-              <CardSide {...answer} />
+              style={[styles.half, styles.answer, layout.lowerHalfStyle]}>
+              <CardSide {...answer} onLayout={layout.onAnswerLayout} />
               {Boolean(typed.trim()) && (
                 <AnswerDifference
                   comparison={compareAnswer(typed, card.front)}
@@ -98,7 +74,7 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
               )}
             </View>
           ) : (
-            <View style={styles.half}>
+            <View style={[styles.half, layout.lowerHalfStyle]}>
               {deck.typeAnswer && (
                 <Field
                   autoFocus
@@ -129,14 +105,7 @@ const styles = StyleSheet.create({
   },
   grow: {flexGrow: 1},
   face: {flexGrow: 1, paddingHorizontal: space.lg},
-  // Each half is at least half the card, so the question stays put when the answer appears.
-  half: {
-    flexGrow: 1,
-    minHeight: '50%',
-    justifyContent: 'center',
-    gap: space.md,
-    paddingVertical: space.lg,
-  },
+  half: {justifyContent: 'center', gap: space.md, paddingVertical: space.md},
   answer: {borderTopWidth: 1, borderColor: colors.line},
 });
 

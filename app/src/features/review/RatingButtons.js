@@ -5,15 +5,17 @@ import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {Text, Touchable} from '../../components';
 import {radius, ratingColors, shadow, size, space} from '../../config/theme';
 import {formatInterval} from '../../services/format';
-import {useTextScale} from '../../store/settings';
+import {useDirection, useTextScale} from '../../store/settings';
 
 const FOUR_ACROSS_WIDTH = 340;
 
 const RatingButtons = ({card, enabled, onRate}) => {
   const {t} = useTranslation();
   const scale = useTextScale();
-  const isGrid =
-    useWindowDimensions().width / scale < FOUR_ACROSS_WIDTH || scale >= 1.8;
+  const width = Math.min(useWindowDimensions().width, size.column);
+  const isGrid = width / scale < FOUR_ACROSS_WIDTH;
+  // Arabic script's tall lines would leave a gap between the two, and less room for the card.
+  const closer = useDirection() === 'rtl' && {marginTop: -space.sm * scale};
   const now = new Date();
 
   return (
@@ -38,7 +40,12 @@ const RatingButtons = ({card, enabled, onRate}) => {
             <Text center variant="label" tone="onAccent" numberOfLines={1}>
               {name}
             </Text>
-            <Text center variant="small" tone="onAccent" numberOfLines={1}>
+            <Text
+              center
+              variant="small"
+              tone="onAccent"
+              numberOfLines={1}
+              style={closer}>
               {interval}
             </Text>
           </Touchable>
@@ -52,13 +59,11 @@ const styles = StyleSheet.create({
   ratings: {flexDirection: 'row', gap: 6},
   grid: {flexWrap: 'wrap'},
   button: {
-    minHeight: size.button + space.sm,
-    paddingVertical: space.xs,
     borderRadius: radius.button,
     ...shadow,
   },
-  quarter: {flex: 1},
-  half: {flexGrow: 1, width: '45%'},
+  quarter: {flex: 1, minHeight: size.button + space.sm},
+  half: {flexGrow: 1, width: '45%', minHeight: size.button},
 });
 
 export default memo(RatingButtons);

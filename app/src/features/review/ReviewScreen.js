@@ -8,6 +8,7 @@ import {rememberActivity} from '../../store/activity';
 import AnswerBar from './AnswerBar';
 import CardActions from './CardActions';
 import Flashcard from './Flashcard';
+import KeyHint from './KeyHint';
 import Summary from './Summary';
 import SwipeToRate from './SwipeToRate';
 import {useReview} from './useReview';
@@ -45,13 +46,16 @@ const ReviewScreen = ({navigation, route}) => {
       title={<Text variant="label">{progress}</Text>}
       actions={<CardActions onUndo={undo} onEdit={edit} />}
       footer={
-        <AnswerBar
-          card={card}
-          revealed={revealed}
-          turn={turn}
-          onReveal={reveal}
-          onRate={rate}
-        />
+        <>
+          <AnswerBar
+            card={card}
+            revealed={revealed}
+            turn={turn}
+            onReveal={reveal}
+            onRate={rate}
+          />
+          <KeyHint />
+        </>
       }>
       <Segments
         label={progress}

@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {formatDue} from '../../services/format';
 import {useCollection} from '../../store/useCollection';
+import CardActions from './CardActions';
 import RatingTotals from './RatingTotals';
 
 const outlookOf = (collection, deckId) => {
@@ -57,7 +58,8 @@ const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
 
   return (
     <Screen
-      title={t('activity.review')}
+      title={<Text variant="label">{t('activity.review')}</Text>}
+      actions={undo && <CardActions onUndo={undo} />}
       footer={
         <>
           {due > 0 && (
@@ -75,7 +77,7 @@ const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
         </>
       }>
       <Panel main>
-        <Text center variant="title">
+        <Text center variant="heading">
           {t(`review.${headline(due, ratings.length, canGoOn)}`)}
         </Text>
         {due > 0 && <Text center>{t('review.stillDue', {n: due})}</Text>}
@@ -89,14 +91,6 @@ const Summary = ({deckId, review: {turn, ratings, undo, startRound}}) => {
               {t('review.spent', {n: ratings.length, spent})}
             </Text>
           </>
-        )}
-        {undo && (
-          <Button
-            kind="quiet"
-            icon="corner-up-left"
-            label={t('review.undo')}
-            {...press(undo)}
-          />
         )}
       </Panel>
     </Screen>
