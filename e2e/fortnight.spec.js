@@ -116,7 +116,9 @@ for (const {name, settings} of LOOKS.slice(0, 2)) {
       }
       await checkLook(home, `fortnight-home-${name}`);
       await away.goto(`${server.url}/app/statistics`);
-      await away.getByRole('img').first().waitFor();
+      await expect(
+        away.getByText(t('statistics.total', {n: rated})),
+      ).toBeVisible();
       await checkLook(away, `fortnight-statistics-${name}`);
     } finally {
       await away.context().close();
