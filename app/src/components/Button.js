@@ -1,5 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {colors, radius, shadow, size, space} from '../config/theme';
+import {useLargeText} from '../store/settings';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -22,27 +23,30 @@ const Button = ({
   disabled,
   style,
   ...rest
-}) => (
-  <Touchable
-    aria-label={label}
-    aria-busy={busy}
-    disabled={disabled || busy}
-    style={[styles.button, styles[kind], grow && styles.grow, style]}
-    {...rest}>
-    {busy ? (
-      <ActivityIndicator aria-hidden color={colors[TONES[kind]]} />
-    ) : (
-      icon && <Icon name={icon} tone={TONES[kind]} />
-    )}
-    <Text
-      center
-      variant={kind === 'main' ? 'button' : 'label'}
-      tone={TONES[kind]}
-      style={styles.label}>
-      {label}
-    </Text>
-  </Touchable>
-);
+}) => {
+  const showsIcon = !useLargeText() && Boolean(icon);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      style={[styles.button, styles[kind], grow && styles.grow, style]}
+      {...rest}>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[TONES[kind]]} />
+      ) : (
+        showsIcon && <Icon name={icon} tone={TONES[kind]} />
+      )}
+      <Text
+        center
+        variant={kind === 'main' ? 'button' : 'label'}
+        tone={TONES[kind]}
+        style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
 
 const pill = {borderRadius: radius.field};
 

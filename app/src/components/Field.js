@@ -15,7 +15,7 @@ const Field = ({
   style,
   ...rest
 }) => {
-  const own = useTextStyle(value ?? '', 'body', true);
+  const own = useTextStyle(value || rest.placeholder || '', 'body', true);
   const multiline = Boolean(lines || fill);
   return (
     <Labelled

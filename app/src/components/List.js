@@ -18,11 +18,12 @@ const List = ({header, empty, ...rest}) => (
 );
 
 const styles = StyleSheet.create({
-  // Reaches the screen's edges, so that shadows are not clipped.
-  list: {marginHorizontal: -space.lg},
+  // Reaches the screen's edges, so that shadows and focus rings are not clipped.
+  list: {marginHorizontal: -space.lg, marginTop: -space.xs},
   content: {
     gap: space.sm,
     paddingHorizontal: space.lg,
+    paddingTop: space.xs,
     paddingBottom: space.xl,
   },
   header: {gap: space.md, paddingBottom: space.xs},

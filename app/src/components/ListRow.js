@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, shadow, space} from '../config/theme';
-import {useTextScale} from '../store/settings';
+import {useLargeText} from '../store/settings';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -19,7 +19,7 @@ const ListRow = ({
   ...rest
 }) => {
   // Large text needs the whole width.
-  const roomy = useTextScale() < 1.5;
+  const roomy = !useLargeText();
   return (
     <Touchable
       style={[styles.row, inset ? styles.inset : styles.raised, style]}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../config/theme';
 import {errorText} from '../services/i18n';
-import {useTextScale} from '../store/settings';
+import {useLargeText} from '../store/settings';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -24,7 +24,7 @@ const Notice = ({
   icon,
   children,
 }) => {
-  const roomy = useTextScale() < 1.5;
+  const roomy = !useLargeText();
   if (!text && !error) {
     return null;
   }

@@ -3,7 +3,7 @@ import {useContext} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, size, space} from '../config/theme';
-import {useTextScale} from '../store/settings';
+import {useLargeText} from '../store/settings';
 import AboveKeyboard from './AboveKeyboard';
 import Header from './Header';
 import Text from './Text';
@@ -25,7 +25,7 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const hasBack = back ?? !inTabs;
-  const isLarge = useTextScale() >= 1.5;
+  const isLarge = useLargeText();
   const heading =
     typeof title === 'string' ? (
       <Text

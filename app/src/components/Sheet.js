@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radius, size, space} from '../config/theme';
-import {useTextScale} from '../store/settings';
+import {useLargeText} from '../store/settings';
 import AboveKeyboard from './AboveKeyboard';
 import IconButton from './IconButton';
 import Mirrored from './Mirrored';
@@ -22,7 +22,7 @@ import Text from './Text';
 const Sheet = ({title, titleLang, onClose, footer, tall, children}) => {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const titleScrolls = useTextScale() >= 1.5;
+  const titleScrolls = useLargeText();
   const heading = (
     <Text variant="heading" lang={titleLang}>
       {title}

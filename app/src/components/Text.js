@@ -65,7 +65,7 @@ const Text = props =>
   useContext(InsideText) ? <Span {...props} /> : <Block {...props} />;
 
 const styles = StyleSheet.create({
-  block: {maxWidth: '100%'},
+  block: {minWidth: 0, maxWidth: '100%'},
   center: {textAlign: 'center'},
 });
 

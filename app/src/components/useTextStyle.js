@@ -3,6 +3,8 @@ import {Platform} from 'react-native';
 import {arabicFonts, type} from '../config/theme';
 import {useDirection, useTextScale} from '../store/settings';
 
+const ARABIC_DIGIT = /[٠-٩۰-۹]/;
+
 const directionOf = (text, layout, isContent) => {
   // An interface sentence may open with a Latin name, such as CELPIP, and still be Persian.
   if (!isContent && layout === 'rtl' && hasRtlLetters(text)) {
@@ -23,8 +25,7 @@ export const useTextStyle = (text, variant, isContent, isParagraph) => {
   const layout = useDirection();
   const {size, weight} = type[variant];
   const direction = directionOf(text, layout, isContent);
-  const isArabicScript = hasRtlLetters(text);
-  const arabic = isArabicScript || layout === 'rtl';
+  const isArabicScript = hasRtlLetters(text) || ARABIC_DIGIT.test(text);
   const fontSize = Math.round(size * scale);
   return {
     direction,
@@ -33,7 +34,7 @@ export const useTextStyle = (text, variant, isContent, isParagraph) => {
       lineHeight: Math.round(fontSize * (isArabicScript ? 1.55 : 1.3)),
       writingDirection: direction,
       textAlign: alignmentOf(isParagraph ? direction : layout, layout),
-      ...(arabic
+      ...(isArabicScript
         ? {
             fontFamily:
               weight === '400' ? arabicFonts.regular : arabicFonts.strong,

@@ -15,6 +15,7 @@ const LIGHT = {
   successGround: '#DDFAF0',
   warningGround: '#FFF4CF',
   navy: '#1C5B83',
+  scrim: 'rgba(11, 47, 71, 0.55)',
 };
 
 const DARK = {
@@ -32,6 +33,7 @@ const DARK = {
   successGround: '#0E4034',
   warningGround: '#453808',
   navy: '#2A6C96',
+  scrim: 'rgba(0, 0, 0, 0.7)',
 };
 
 // Read once, so that styles stay static: a change of the system's theme shows at the next start.
@@ -47,7 +49,6 @@ export const colors = {
   yellow: '#FCC40B',
   green: '#0ED89E',
   cyan: '#44DCF8',
-  scrim: 'rgba(11, 47, 71, 0.55)',
 };
 
 export const ratingColors = {

@@ -16,6 +16,9 @@ export const useSettings = create(() => DEFAULT_SETTINGS);
 
 export const useTextScale = () => useSettings(state => state.textScale);
 
+/** From here on, decoration gives way to the text. */
+export const useLargeText = () => useTextScale() >= 1.5;
+
 export const useDirection = () =>
   useSettings(state => languageDirection(state.uiLang));
 

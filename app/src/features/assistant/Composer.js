@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Field, IconButton, Text} from '../../components';
 import {colors, space} from '../../config/theme';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import {changeDraft, draft} from './draft';
 
 const COUNTED_FROM = CHAT_LIMITS.text * 0.75;
@@ -16,7 +16,7 @@ const COUNTED_FROM = CHAT_LIMITS.text * 0.75;
 const Composer = ({boxRef, onSend, onSuggest}) => {
   const {t} = useTranslation();
   const {text, skill} = draft.use();
-  const isLarge = useTextScale() >= 1.5;
+  const isLarge = useLargeText();
   const problem = messageProblem(text);
   const size = {n: messageLength(text), limit: CHAT_LIMITS.text};
   const isWriting = skill === 'correct' || size.n > 30 || text.includes('\n');

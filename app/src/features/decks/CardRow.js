@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import {Icon, Touchable} from '../../components';
 import {colors, radius, shadow, space} from '../../config/theme';
 import {formatDue, listText} from '../../services/format';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import CardFace from './CardFace';
 
 /** While cards are being selected, `selected` is true or false and the row is a checkbox. */
@@ -18,7 +18,7 @@ const CardRow = ({
   onLongPress,
 }) => {
   const {t} = useTranslation();
-  const isLarge = useTextScale() >= 1.5;
+  const isLarge = useLargeText();
   const isCheckbox = selected !== undefined;
   const notes = [
     withDeckName && deck.name,

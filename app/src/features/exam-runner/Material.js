@@ -1,7 +1,7 @@
 import {partsOf} from '@exam-prep/core/exams';
 import {Fragment, memo} from 'react';
 import {Panel} from '../../components';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import ExamText from './ExamText';
 import Picture from './Picture';
 import Translation from './Translation';
@@ -13,8 +13,7 @@ const Material = ({set, inset}) => {
   const {skill, picture, passage, passageTranslation} = set;
   // The print in a picture does not grow with the text. A scene's description would be the answer.
   const isSpelledOut =
-    useTextScale() >= 1.5 &&
-    (skill === 'reading' || partsOf(set)[0].isPictureText);
+    useLargeText() && (skill === 'reading' || partsOf(set)[0].isPictureText);
   if (!picture && !passage) {
     return null;
   }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Screen, Segments, Text} from '../../components';
 import {skillColors, space} from '../../config/theme';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import {partName} from '../attempts';
 import Countdown from './Countdown';
 import QuestionsPage from './QuestionsPage';
@@ -21,7 +21,7 @@ const BODIES = {
 
 const RunnerPage = ({sitting, paper}) => {
   const {t} = useTranslation();
-  const isLarge = useTextScale() >= 1.5;
+  const isLarge = useLargeText();
   const page = pageOf(sitting, paper);
   const {skill} = page.set;
   const Body = BODIES[skill];

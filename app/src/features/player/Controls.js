@@ -3,13 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Button, IconButton} from '../../components';
 import {space} from '../../config/theme';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import {toggleLabel} from './labels';
 
 const Controls = ({playback}) => {
   const {t} = useTranslation();
   const state = useStore(playback.store);
-  const roomy = useTextScale() < 1.5;
+  const roomy = !useLargeText();
   const skip = (icon, label, index) => (
     <IconButton
       filled

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DiscardDialog, Field, Loading, Notice, Sheet} from '../../components';
 import {errorText} from '../../services/i18n';
-import {useTextScale} from '../../store/settings';
+import {useLargeText} from '../../store/settings';
 import DeckSelect from './DeckSelect';
 import EntryPanel from './EntryPanel';
 import GrammarPanel from './GrammarPanel';
@@ -23,7 +23,7 @@ const backOf = entry => (entry?.fallback ?? entry)?.meanings.join('; ') ?? '';
 const WordPopup = ({text, lang, start: tapped, known, onClose}) => {
   const {t} = useTranslation();
   // Large text leaves room for the meaning and Save alone. The choices follow them.
-  const isLarge = useTextScale() >= 1.5;
+  const isLarge = useLargeText();
   const [pair, setPair] = useState({from: lang, to: useMeaningLang(lang)});
   const [start, setStart] = useState(tapped);
   const [picked, setPicked] = useState(null);
