@@ -1,11 +1,14 @@
 import {
   AWKWARD_WORDS,
   button,
+  checkLook,
   expect,
   openTab,
   press,
   signIn,
+  test,
   testEveryLook,
+  text,
 } from './support/index.js';
 
 testEveryLook(
@@ -55,3 +58,43 @@ testEveryLook(
     await look('languages');
   },
 );
+
+test.describe('at large text', () => {
+  test.use({settings: {textScale: 2}});
+
+  test('the longest name and card stay inside every screen that shows them', async ({
+    page,
+    learner,
+  }) => {
+    const {
+      deck,
+      cards: [card],
+    } = await learner.addDeck(
+      [
+        [
+          'un mot de plus, '.repeat(31),
+          'x'.repeat(2000),
+          'Exemple. '.repeat(111),
+        ],
+      ],
+      {name: 'N'.repeat(60)},
+    );
+    await signIn(page, learner);
+    for (const path of [
+      'study',
+      `deck/${deck.id}`,
+      'browse',
+      `card-history?cardId=${card.id}`,
+      `card-form?cardId=${card.id}`,
+      `player?deckId=${deck.id}`,
+      `import?deckId=${deck.id}`,
+      'review',
+    ]) {
+      await page.goto(`${learner.url}/app/${path}`);
+      await text(page, /NNN|un mot de plus|Paste your words/)
+        .first()
+        .waitFor();
+      await checkLook(page, `longest-${path.match(/^[\w-]+/)}`);
+    }
+  });
+});

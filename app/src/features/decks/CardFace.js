@@ -29,7 +29,7 @@ const CardFace = ({
 );
 
 const styles = StyleSheet.create({
-  face: {flexGrow: 1, flexShrink: 1, gap: 2},
+  face: {flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: 2},
 });
 
 export default CardFace;
