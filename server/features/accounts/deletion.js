@@ -3,12 +3,11 @@ import {setCredentials} from './queries.js';
 
 // One statement for a large account would hold SQLite, and so every other learner, for seconds.
 const LARGE_TABLES = ['reviews', 'edits', 'cards'];
-const ROWS_AT_ONCE = 2000;
 const ROWS_PER_STEP = 500;
 const PAUSE_MS = 20;
 
-/** Erases up to `limit` rows of each large table. Gives true when that was all, and the user is gone. */
-const eraseSome = async (db, userId, limit) => {
+/** Erases a step's rows of each large table. Gives true when that was all, and the user is gone. */
+const eraseSome = async (db, userId) => {
   const own = query => query.where('userId', '=', userId);
   for (const table of LARGE_TABLES) {
     const {numDeletedRows} = await db
@@ -17,10 +16,10 @@ const eraseSome = async (db, userId, limit) => {
       .where(
         'id',
         'in',
-        db.selectFrom(table).select('id').$call(own).limit(limit),
+        db.selectFrom(table).select('id').$call(own).limit(ROWS_PER_STEP),
       )
       .executeTakeFirst();
-    if (numDeletedRows >= limit) {
+    if (numDeletedRows >= ROWS_PER_STEP) {
       return false;
     }
   }
@@ -32,7 +31,7 @@ const eraseSome = async (db, userId, limit) => {
 /** Closes every way into the account and erases it. Gives false if `finishDeletions` must go on. */
 export const deleteAccount = async (db, userId) => {
   await setCredentials(db, userId, {email: null, passwordHash: null});
-  return eraseSome(db, userId, ROWS_AT_ONCE);
+  return eraseSome(db, userId);
 };
 
 /** (db, AbortSignal) erases the closed accounts, which are those with no email and no device key. */
@@ -46,6 +45,6 @@ export const finishDeletions = async (db, signal) => {
   for (const {id} of closed) {
     do {
       await setTimeout(PAUSE_MS, null, {signal});
-    } while (!(await eraseSome(db, id, ROWS_PER_STEP)));
+    } while (!(await eraseSome(db, id)));
   }
 };
