@@ -232,6 +232,25 @@ test('typing the word tells a missing accent from a wrong word, and the learner 
   await ratingsOf(learner).toEqual(['good', 'good']);
 });
 
+test('at scale 2.0 the word is typed above the keyboard, and its verdict shows', async ({
+  page,
+  server,
+}) => {
+  const learner = await newLearner(server.url, {textScale: 2});
+  await review(page, learner, AWKWARD_WORDS, {typeAnswer: true});
+  await page.setViewportSize({width: 360, height: 420});
+  const box = field(page, 'Type the word');
+  await box.fill('le demenagement');
+  for (const part of [page.getByTestId('card-back'), box]) {
+    await expect(part).toBeInViewport({ratio: 0.99});
+  }
+  await page.keyboard.press('Enter');
+  await page.setViewportSize({width: 360, height: 740});
+  for (const part of [front(page), text(page, 'Almost: check the accents')]) {
+    await expect(part).toBeInViewport({ratio: 0.99});
+  }
+});
+
 test('a long answer is scrolled into view, and the next card starts at its top', async ({
   page,
   learner,

@@ -3,11 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import {Text, Touchable, useSettled} from '../../components';
-import {colors, radius, shadow} from '../../config/theme';
+import {colors, radius, shadow, size, space} from '../../config/theme';
 import RatingButtons from './RatingButtons';
 
-/** The four ratings keep their place while hidden, and Show answer covers exactly that space. */
-const AnswerBar = ({card, turn, revealed, onReveal, onRate}) => {
+/**
+ * The four ratings keep their place while hidden, and Show answer covers exactly that space.
+ * While the learner is `typing`, the keyboard needs it more.
+ */
+const AnswerBar = ({card, turn, revealed, typing, onReveal, onRate}) => {
   const {t} = useTranslation();
   // Only a sitting's first card follows no button in this place.
   const ready = useSettled(`${turn} ${revealed}`, '1 false');
@@ -20,14 +23,16 @@ const AnswerBar = ({card, turn, revealed, onReveal, onRate}) => {
 
   return (
     <View>
-      <View aria-hidden={!revealed} style={!revealed && styles.hidden}>
+      <View
+        aria-hidden={!revealed}
+        style={[!revealed && styles.hidden, typing && styles.gone]}>
         <RatingButtons {...drawn.current} onRate={rate} />
       </View>
       {!revealed && (
         <Touchable
           undimmed
           disabled={!ready}
-          style={styles.reveal}
+          style={[styles.reveal, !typing && StyleSheet.absoluteFill]}
           onPress={onReveal}>
           <Text center variant="button" tone="onAccent">
             {t('review.showAnswer')}
@@ -40,8 +45,9 @@ const AnswerBar = ({card, turn, revealed, onReveal, onRate}) => {
 
 const styles = StyleSheet.create({
   hidden: {opacity: 0},
+  gone: {display: 'none'},
   reveal: {
-    ...StyleSheet.absoluteFillObject,
+    minHeight: size.button + space.sm,
     borderRadius: radius.button,
     backgroundColor: colors.action,
     ...shadow,

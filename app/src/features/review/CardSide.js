@@ -6,11 +6,11 @@ import {useTextScale} from '../../store/settings';
 
 const HEIGHT_FOR_SPEAKER_BELOW = 600;
 
-const CardSide = ({text, lang, speakLabel, testID, onLayout}) => {
+const CardSide = ({text, lang, speakLabel, testID}) => {
   const isLow =
     useWindowDimensions().height / useTextScale() < HEIGHT_FOR_SPEAKER_BELOW;
   return (
-    <View style={[styles.side, isLow && styles.beside]} onLayout={onLayout}>
+    <View style={[styles.side, isLow && styles.beside]}>
       <Text
         center
         testID={testID}

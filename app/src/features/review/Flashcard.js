@@ -60,13 +60,15 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
             <View
               key="answer"
               style={[styles.half, styles.answer, layout.lowerHalfStyle]}>
-              <CardSide {...answer} onLayout={layout.onAnswerLayout} />
-              {Boolean(typed.trim()) && (
-                <AnswerDifference
-                  comparison={compareAnswer(typed, card.front)}
-                  lang={deck.frontLang}
-                />
-              )}
+              <View style={styles.stack} onLayout={layout.onAnswerLayout}>
+                <CardSide {...answer} />
+                {Boolean(typed.trim()) && (
+                  <AnswerDifference
+                    comparison={compareAnswer(typed, card.front)}
+                    lang={deck.frontLang}
+                  />
+                )}
+              </View>
               {Boolean(card.example) && (
                 <Text center tone="muted" lang={deck.frontLang}>
                   {card.example}
@@ -78,7 +80,9 @@ const Flashcard = ({card, deck, turn, revealed, onReveal}) => {
               {deck.typeAnswer && (
                 <Field
                   autoFocus
+                  hideLabel
                   label={t('review.typeWord')}
+                  placeholder={t('review.typeWord')}
                   autoCapitalize="none"
                   autoCorrect={false}
                   spellCheck={false}
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
   grow: {flexGrow: 1},
   face: {flexGrow: 1, paddingHorizontal: space.lg},
   half: {justifyContent: 'center', gap: space.md, paddingVertical: space.md},
+  stack: {gap: space.md},
   answer: {borderTopWidth: 1, borderColor: colors.line},
 });
 

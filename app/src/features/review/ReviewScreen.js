@@ -51,6 +51,7 @@ const ReviewScreen = ({navigation, route}) => {
             card={card}
             revealed={revealed}
             turn={turn}
+            typing={deck.typeAnswer && !revealed}
             onReveal={reveal}
             onRate={rate}
           />

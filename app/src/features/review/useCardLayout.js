@@ -1,5 +1,4 @@
 import {useLayoutEffect, useRef, useState} from 'react';
-import useLatestCallback from 'use-latest-callback';
 import {space} from '../../config/theme';
 
 /** Keeps the question where it is when the answer appears, and scrolls only to bring the answer into view. */
@@ -29,14 +28,17 @@ export const useCardLayout = (turn, revealed) => {
       });
     }
   };
+  // The card grows as the keyboard closes.
+  useLayoutEffect(showAnswer, [height]);
+
   const onQuestionLayout = ({nativeEvent: {layout}}) => {
     measured.current.question = layout.height;
     showAnswer();
   };
-  const onAnswerLayout = useLatestCallback(({nativeEvent: {layout}}) => {
+  const onAnswerLayout = ({nativeEvent: {layout}}) => {
     measured.current.answer = layout.y + layout.height;
     showAnswer();
-  });
+  };
 
   // In points once known: in a phone's scroll view, a percentage can push the answer out of reach.
   const lowerHalf = revealed
