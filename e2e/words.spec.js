@@ -300,3 +300,22 @@ test('many cards are reset, deleted and moved, with Undo and without doubles', a
     )
     .toEqual(['-ment', 'le café', 'Été']);
 });
+
+test('a long list draws only the rows near the view, whatever the height of the window', async ({
+  page,
+  learner,
+}) => {
+  const {deck} = await learner.addDeck(
+    Array.from({length: 1000}, (_, index) => [`mot ${index}`, 'word']),
+  );
+  await signIn(page, learner);
+  const rows = page.getByText(/^mot \d+$/);
+  // These move the end of the drawn rows across one whole row and the space after it.
+  for (let height = 780; height < 810; height += 2) {
+    await page.setViewportSize({width: 390, height});
+    await page.goto(`${learner.url}/app/deck/${deck.id}`);
+    await rows.nth(20).waitFor();
+    await page.waitForTimeout(500);
+    expect(await rows.count()).toBeLessThan(40);
+  }
+});
