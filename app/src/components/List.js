@@ -15,6 +15,7 @@ const List = ({header, empty, ...rest}) => (
       header ? <View style={styles.header}>{header}</View> : null
     }
     ListEmptyComponent={empty}
+    ListFooterComponentStyle={styles.footer}
     style={styles.list}
     contentContainerStyle={styles.content}
     {...rest}
@@ -31,6 +32,7 @@ const styles = StyleSheet.create({
   },
   header: {gap: space.md, paddingBottom: space.md},
   separator: {height: space.sm},
+  footer: {paddingTop: space.sm},
 });
 
 export default List;
